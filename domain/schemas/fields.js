@@ -8,7 +8,6 @@ import { stateFor } from '../states.js';
 export const LIMITS = { name: 120, address: 500, note: 5000, lines: 200, listItems: 500, photos: 12 };
 
 // Control characters and halves of surrogate pairs cannot be stored or printed.
-// eslint-disable-next-line no-control-regex
 const UNPRINTABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\ud800-\udfff]/gu;
 
 export const id = z.guid('This is not a valid id').toLowerCase();
