@@ -1,0 +1,61 @@
+import nodemailer from 'nodemailer';
+
+const TIMEOUT = 10_000;
+
+const messageWith = (code) => `${code} is your Bilty sign-in code. It works for 10 minutes. Do not share it.`;
+
+/**
+ * A server's own error may quote the address, the code or the gateway's password, and errors are
+ * logged. So only its status is kept.
+ */
+const undelivered = (channel, status) => new Error(`The ${channel} did not take a sign-in code (${status})`);
+
+function mailSender({ smtpUrl, mailFrom }, timeout) {
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    dnsTimeout: timeout,
+    connectionTimeout: timeout,
+    greetingTimeout: timeout,
+    socketTimeout: timeout,
+  });
+  return (to, code) =>
+    transport
+      .sendMail({ from: mailFrom, to, subject: 'Your Bilty sign-in code', text: messageWith(code) })
+      .catch((error) => {
+        throw undelivered('mail server', error.responseCode ?? error.code);
+      });
+}
+
+function smsSender({ smsGatewayUrl }, timeout) {
+  return async (to, code) => {
+    const url = smsGatewayUrl
+      .replaceAll('{to}', encodeURIComponent(to))
+      .replaceAll('{text}', encodeURIComponent(messageWith(code)));
+    const response = await fetch(url, { signal: AbortSignal.timeout(timeout) }).catch((error) => {
+      throw undelivered('SMS gateway', error.cause?.code ?? error.name);
+    });
+    await response.body?.cancel();
+    if (!response.ok) throw undelivered('SMS gateway', response.status);
+  };
+}
+
+const consoleSender = {
+  channels: { phone: true, email: true },
+  send: async (identity, code) => console.log(`Sign-in code for ${identity}: ${code}`),
+};
+
+/** What delivers sign-in codes. The console serves only a trial with neither channel set up. */
+export function createSender(settings, { timeout = TIMEOUT } = {}) {
+  const phone = settings.smsGatewayUrl && smsSender(settings, timeout);
+  const email = settings.smtpUrl && mailSender(settings, timeout);
+  if (phone || email) {
+    return {
+      channels: { phone: Boolean(phone), email: Boolean(email) },
+      send: (identity, code) => (identity.includes('@') ? email : phone)(identity, code),
+    };
+  }
+  if (settings.production) {
+    throw new Error('Nobody could sign in: set SMTP_URL, SMS_GATEWAY_URL or both for sign-in codes.');
+  }
+  return consoleSender;
+}
