@@ -1,0 +1,9 @@
+/** The API paths that are not a resource's own; those are in `@bilty/domain/resources.js`. */
+export const ENDPOINTS = {
+  channels: '/auth/channels',
+  requestCode: '/auth/otp/request',
+  verifyCode: '/auth/otp/verify',
+  business: '/business',
+  todo: '/enquiries/todo',
+  enquiryCounts: '/enquiries/counts',
+};

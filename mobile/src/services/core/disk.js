@@ -1,0 +1,68 @@
+import { storageFull } from './errors.js';
+
+/** Every stored value says which layout it has, so that a later release can still open it. */
+export const FORMAT = 1;
+
+export const KEYS = {
+  server: 'bilty:server',
+  tokens: 'bilty:tokens',
+  queue: (memberId) => `bilty:queue:${memberId}:`,
+  drafts: (ownerId) => `bilty:draft:${ownerId}:`,
+  receipt: (memberId) => `bilty:receipt:${memberId}`,
+  profile: 'bilty:profile',
+  /** Everything under this can be fetched again, so it is the first to go. */
+  caches: 'bilty:cache:',
+  cache: (memberId) => `bilty:cache:${memberId}:`,
+};
+
+const pack = (value) => JSON.stringify({ format: FORMAT, value });
+
+function unpack(text) {
+  try {
+    const { format, value } = JSON.parse(text);
+    return format === FORMAT ? value : null;
+  } catch {
+    return null;
+  }
+}
+
+/** JSON values over a store with AsyncStorage's interface. A value in another format is left untouched. */
+export function createDisk(storage) {
+  const keysUnder = async (prefix) => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const remove = async (keys) => keys.length > 0 && storage.multiRemove(keys);
+  const removeUnder = async (prefix) => remove(await keysUnder(prefix));
+
+  return {
+    remove,
+    removeUnder,
+    read: async (key) => unpack(await storage.getItem(key)),
+
+    /** `[rest of the key, value]` for every key that starts with `prefix`. */
+    async readUnder(prefix) {
+      const keys = await keysUnder(prefix);
+      const pairs = keys.length > 0 ? await storage.multiGet(keys) : [];
+      return pairs
+        .map(([key, text]) => [key.slice(prefix.length), unpack(text)])
+        .filter(([, value]) => value !== null);
+    },
+
+    /** For what cannot be fetched again: the caches make room for it, and a failure is reported. */
+    async keep(key, value) {
+      const write = () => storage.setItem(key, pack(value));
+      try {
+        await write().catch(() => removeUnder(KEYS.caches).then(write));
+      } catch {
+        throw storageFull();
+      }
+    },
+
+    /** For copies of the server's data. Half a copy would mislead, so a failure drops them all. */
+    async cache(pairs) {
+      try {
+        await storage.multiSet(pairs.map(([key, value]) => [key, pack(value)]));
+      } catch {
+        await removeUnder(KEYS.caches);
+      }
+    },
+  };
+}

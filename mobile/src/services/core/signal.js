@@ -1,0 +1,16 @@
+/** A value that can be watched, in the shape that React's `useSyncExternalStore` takes. */
+export function createSignal(value) {
+  const listeners = new Set();
+  return {
+    get: () => value,
+    set(next) {
+      if (next === value) return;
+      value = next;
+      [...listeners].forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
