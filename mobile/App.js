@@ -1,0 +1,25 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogHost, ToastHost } from './src/components';
+import { SessionProvider } from './src/context/SessionContext';
+import { SyncProvider } from './src/context/SyncContext';
+import { Navigation } from './src/navigation/Navigation';
+
+export default function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <SessionProvider>
+            <SyncProvider>
+              <Navigation />
+              <DialogHost />
+              <ToastHost />
+            </SyncProvider>
+          </SessionProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

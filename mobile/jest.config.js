@@ -1,0 +1,12 @@
+const UNTRANSPILED =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|html-template-tag';
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/src/**/*.test.js'],
+  setupFiles: ['<rootDir>/testing/mocks.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/@react-native/babel-preset/'],
+});
+
+module.exports = { projects: [project('android'), project('ios')], testTimeout: 60_000 };

@@ -1,0 +1,21 @@
+import { formatPhone } from '@bilty/domain/phone.js';
+
+/** "1 change", "2 changes". */
+export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** The parts that are known, with a dot between them. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** Who a record is about: the customer's name, or the number while no name is known. */
+export const customerLabel = ({ customerName, customerPhone }) =>
+  customerName || formatPhone(customerPhone) || 'Deleted customer';
+
+/** The same for a customer's own record. */
+export const customerName = ({ name, phone }) => customerLabel({ customerName: name, customerPhone: phone });
+
+/** "Pune → Kochi", or the one end that is known; null when neither is. */
+export function routeLabel({ fromCity, toCity }) {
+  if (fromCity && toCity) return `${fromCity} → ${toCity}`;
+  if (fromCity) return `From ${fromCity}`;
+  return toCity ? `To ${toCity}` : null;
+}

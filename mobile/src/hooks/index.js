@@ -1,0 +1,3 @@
+export { useAction } from './useAction';
+export { useField } from './useField';
+export { useSchemaForm } from './useSchemaForm';

@@ -1,0 +1,90 @@
+import { fieldErrors } from '@bilty/domain/schemas/fields.js';
+import { toNestErrors } from '@hookform/resolvers';
+import { useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { changedFields } from './changedFields';
+import { useFormDraft } from './useFormDraft';
+
+const copyOf = (values) => JSON.parse(JSON.stringify(values));
+
+/** `{values}` as the schema reads them, or `{fields}` with the same messages that the server gives. */
+function read({ schema, check }, typed) {
+  const parsed = schema.safeParse(typed);
+  const fields = parsed.success ? check?.(parsed.data) : fieldErrors(parsed.error.issues);
+  return fields ? { fields } : { values: parsed.data };
+}
+
+function resolver(typed, rules, options) {
+  const { values, fields } = read(rules, typed);
+  if (values) return { values, errors: {} };
+  const errors = Object.entries(fields).map(([name, message]) => [name, { type: 'invalid', message }]);
+  return { values: {}, errors: toNestErrors(Object.fromEntries(errors), options) };
+}
+
+/** A react-hook-form form checked by a domain schema. LOOK.md describes its use. */
+export function useSchemaForm({ schema, check, defaults = {}, draftKey }) {
+  const rules = { schema, check };
+  const form = useForm({ defaultValues: defaults, resolver, context: rules, shouldFocusError: false });
+  const [focusers] = useState(() => new Map());
+  const [failure, setFailure] = useState(null);
+  const [busy, setBusy] = useState(false);
+  const running = useRef(false);
+  const saved = useRef(defaults);
+  const changes = () => changedFields(saved.current, form.getValues());
+  const draft = useFormDraft(draftKey, form, changes);
+
+  function showErrors(fields) {
+    const names = Object.keys(fields);
+    names.forEach((name) => form.setError(name, { type: 'invalid', message: fields[name] }));
+    const [, focus] = [...focusers].find(([name]) => names.includes(name)) ?? [];
+    focus?.();
+    const unseen = names.find((name) => !focusers.has(name));
+    setFailure(unseen === undefined ? null : fields[unseen]);
+  }
+
+  async function save(onValid, values) {
+    const typed = copyOf(form.getValues());
+    try {
+      if ((await onValid(values, changedFields(saved.current, typed, values))) === false) return;
+    } catch (error) {
+      if (error.fields) showErrors(error.fields);
+      else setFailure(error.message);
+      return;
+    }
+    saved.current = typed;
+    await draft.forget();
+  }
+
+  const submit = (onValid) => async () => {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    setFailure(null);
+    await form.handleSubmit(
+      (values) => save(onValid, values),
+      () => showErrors(read(rules, form.getValues()).fields ?? {}),
+    )();
+    running.current = false;
+    setBusy(false);
+  };
+
+  function restart(values) {
+    saved.current = values;
+    form.reset(values);
+    setFailure(null);
+    return draft.forget();
+  }
+
+  return {
+    ...form,
+    submit,
+    busy,
+    failure,
+    showErrors,
+    changes,
+    restart,
+    restored: draft.restored,
+    discard: () => restart(saved.current),
+    focusers,
+  };
+}

@@ -1,0 +1,56 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing, type } from '../constants/theme';
+
+export default StyleSheet.create({
+  frame: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.field,
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.field,
+  },
+  focused: { borderColor: colors.action, backgroundColor: colors.surface },
+  invalid: { borderColor: colors.danger },
+  // The box shows the focus, so the browser's own outline would be a second ring.
+  input: {
+    ...type.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.field - 2,
+    paddingHorizontal: spacing.card,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  prefix: { paddingLeft: spacing.md, color: colors.muted },
+  afterPrefix: { paddingLeft: 6, paddingRight: spacing.sm },
+  suffix: { paddingRight: spacing.md, color: colors.muted },
+  picked: {
+    gap: spacing.xs,
+    paddingLeft: spacing.card,
+    paddingRight: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  pickedText: { ...type.input, flex: 1 },
+  placeholder: { color: colors.muted },
+  clear: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
+  selectBox: { paddingHorizontal: spacing.sm },
+  select: {
+    ...type.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.field - 2,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+  },
+  chips: { marginVertical: -spacing.xs },
+  suggestions: { gap: spacing.sm },
+  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touch },
+  toggleWords: { flex: 1 },
+  track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.muted },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.action },
+  thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.surface },
+});

@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, shadows, sizes, spacing } from '../constants/theme';
+
+export default StyleSheet.create({
+  // Narrow enough to leave the header's Back and menu buttons free.
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '68%',
+    minHeight: sizes.touch,
+    paddingHorizontal: spacing.card,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  message: { flexShrink: 1, paddingVertical: spacing.md },
+});
