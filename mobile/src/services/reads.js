@@ -197,3 +197,9 @@ export function usePendingChanges() {
   const changes = useSignal(useAccount()?.outbox.changes) ?? NONE;
   return useMemo(() => changes.filter((change) => !change.sent), [changes]);
 }
+
+/** A record as the server has it, without this phone's pending changes; null until it is known. */
+export function useServersCopy(resource, id) {
+  useRecord(resource, id);
+  return useShown(({ store }) => store.table(resource).get(id)) ?? null;
+}

@@ -7,7 +7,7 @@ import { KEYS } from './core/disk.js';
 import { signedOut } from './core/errors.js';
 import { createSession } from './core/session.js';
 import { keptFiles } from './host/keptFiles';
-import { defaultServerUrl, lock, watchSurroundings } from './host/surroundings';
+import { defaultServerUrl, keepAppForOffline, lock, watchSurroundings } from './host/surroundings';
 
 const CHECK_EVERY = 3_000;
 const SLOWEST_CHECK = 15_000;
@@ -110,6 +110,7 @@ export function start() {
     watchSurroundings({ onConnection: () => syncNow(), onStorage: followOtherTab }),
   ];
   session.resume();
+  keepAppForOffline().catch((error) => console.warn('The app will not open without a network.', error));
   return () => {
     running = false;
     [checkTimer, saveTimer].forEach((timer) => clearTimeout(timer));

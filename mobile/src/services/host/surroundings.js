@@ -18,3 +18,6 @@ export function watchSurroundings({ onConnection }) {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return NetInfo.addEventListener(onConnection);
 }
+
+/** An installed app carries its own files. */
+export const keepAppForOffline = async () => {};

@@ -14,3 +14,15 @@ export function watchSurroundings({ onConnection, onStorage }) {
   window.addEventListener('storage', ({ key }) => onStorage(key ?? ''), options);
   return () => watching.abort();
 }
+
+/** Has the service worker keep the app's files. Browsers offer one only on HTTPS and localhost. */
+export async function keepAppForOffline() {
+  if (__DEV__ || !navigator.serviceWorker) return;
+  await navigator.serviceWorker.register(`${process.env.EXPO_BASE_URL}/service-worker.js`);
+  const { active } = await navigator.serviceWorker.ready;
+  function report(loaded) {
+    const files = loaded.getEntries().filter(({ initiatorType }) => initiatorType !== 'xmlhttprequest');
+    if (files.length > 0) active.postMessage(files.map(({ name }) => name));
+  }
+  new PerformanceObserver(report).observe({ type: 'resource', buffered: true });
+}

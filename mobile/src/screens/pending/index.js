@@ -1,0 +1,3 @@
+import { PendingChanges } from './PendingChanges';
+
+export const screens = { PendingChanges };
