@@ -1,16 +1,18 @@
+import { hostname } from 'node:os';
 import nodemailer from 'nodemailer';
 
 const TIMEOUT = 10_000;
 
 const messageWith = (code) => `${code} is your Bilty sign-in code. It works for 10 minutes. Do not share it.`;
 
-/**
- * A server's own error may quote the address, the code or the gateway's password, and errors are
- * logged. So only its status is kept.
- */
-const undelivered = (channel, status) => new Error(`The ${channel} did not take a sign-in code (${status})`);
+/** A server's own error may quote the address, the code or the gateway's password, so only its status is told. */
+function undelivered(channel, status) {
+  const error = new Error(`The ${channel} did not take a sign-in code (${status}).`);
+  console.error(error.message);
+  return error;
+}
 
-function mailSender({ smtpUrl, mailFrom }, timeout) {
+function mailSender({ smtpUrl, mailFrom = `Bilty <bilty@${hostname()}>` }, timeout) {
   const transport = nodemailer.createTransport({
     url: smtpUrl,
     dnsTimeout: timeout,
@@ -27,6 +29,11 @@ function mailSender({ smtpUrl, mailFrom }, timeout) {
 }
 
 function smsSender({ smsGatewayUrl }, timeout) {
+  if (![/^https?:\/\//, /\{to\}/, /\{text\}/].every((part) => part.test(smsGatewayUrl))) {
+    throw new Error(
+      'The setting SMS_GATEWAY_URL: must be an http or https address that holds {to} and {text}',
+    );
+  }
   return async (to, code) => {
     const url = smsGatewayUrl
       .replaceAll('{to}', encodeURIComponent(to))

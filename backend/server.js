@@ -1,0 +1,27 @@
+import { readSettings } from './core/settings.js';
+import { exitWith, originsOf } from './operations/console.js';
+import { startServer } from './operations/serve.js';
+
+const PATIENCE = 20_000;
+
+async function serve() {
+  const settings = readSettings(process.env);
+  const { port, stop } = await startServer(settings);
+
+  // Ctrl+C arrives twice under npm: once from the terminal, and once passed on.
+  let stopping;
+  function stopOnce() {
+    setTimeout(() => exitWith(new Error('Stopped with requests unfinished.')), PATIENCE).unref();
+    stopping ??= stop().then(() => console.log('Bilty has stopped.'), exitWith);
+    return stopping;
+  }
+  process.on('SIGINT', stopOnce).on('SIGTERM', stopOnce);
+
+  for (const origin of originsOf(settings.host, port)) console.log(`Bilty is running at ${origin}`);
+  if (!settings.smtpUrl && !settings.smsGatewayUrl) {
+    console.log('No mail server or SMS gateway is set, so sign-in codes will appear here.');
+  }
+  return { port, stop: stopOnce };
+}
+
+export const server = await serve().catch(exitWith);
