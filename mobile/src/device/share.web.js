@@ -1,0 +1,3 @@
+import { setStringAsync } from 'expo-clipboard';
+
+export const shareText = async (message) => ({ copied: await setStringAsync(message) });
