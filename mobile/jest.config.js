@@ -1,5 +1,5 @@
 const UNTRANSPILED =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|html-template-tag';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|html-element-attributes';
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
