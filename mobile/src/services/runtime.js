@@ -79,11 +79,9 @@ function checkLater() {
 
 /** Sends the queue and fetches what changed. Never rejects: what failed is tried again on the timer. */
 export async function syncNow() {
-  const { account, status } = session.state.get();
+  const { account } = session.state.get();
   try {
-    if (account) await account.sync.run();
-    else if (status === 'signedOut') await session.identify();
-    else if (!session.client.online.get()) await session.identify();
+    await (account ? account.sync.run() : session.identify());
     failures = 0;
   } catch {
     failures += 1;

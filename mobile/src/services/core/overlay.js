@@ -7,43 +7,29 @@ import {
 } from '@bilty/domain/enquiry-progress.js';
 import { derivedFields, newRecord } from '@bilty/domain/new-records.js';
 import { isOpen } from '@bilty/domain/statuses.js';
+import { joined, JOINS } from './joins.js';
 import { historyOf } from './pending-history.js';
 import { blockedIn } from './queue-rules.js';
 import { BLANKS } from './stored-records.js';
 
-const OF_CUSTOMER = Object.keys(BLANKS).filter((resource) => 'customerName' in BLANKS[resource]);
-
-/** The fields that a record copies from the one it belongs to. */
-const INHERITED = [
-  ['enquiryId', 'enquiries'],
-  ['jobId', 'jobs'],
-  ['customerId', 'customers'],
-];
-
-const customerFields = (resource, customer) => ({
-  customerName: customer.name,
-  customerPhone: customer.phone,
-  ...(resource === 'enquiries' && { customerAltPhone: customer.altPhone }),
-  ...(resource === 'invoices' && { customerGstin: customer.gstin }),
-});
-
+/** What a new record takes from the one it belongs to. */
 function inherited(resource, body, layer) {
-  const [field, parentResource] = INHERITED.find(([name]) => body[name]) ?? [];
-  const parent = field && layer.find(parentResource, body[field]);
-  if (!parent || !OF_CUSTOMER.includes(resource)) return {};
-  if (field === 'customerId') return customerFields(resource, parent);
-  const { customerId, customerName, customerPhone, fromCity, toCity, goodsType } = parent;
-  const customer = layer.find('customers', customerId);
-  return {
-    customerId,
-    customerName,
-    customerPhone,
-    ...(resource === 'scheduleItems' && { fromCity, toCity, goodsType }),
-    ...(resource === 'invoices' && {
-      customerGstin: customer?.gstin ?? null,
-      placeOfSupply: body.placeOfSupply ?? customer?.stateCode ?? null,
-    }),
-  };
+  const fields = {};
+  for (const [parentResource, joins] of Object.entries(JOINS)) {
+    const [, link, copied] = joins.find(([child]) => child === resource) ?? [];
+    const parent = body[link] && layer.find(parentResource, body[link]);
+    if (parent) Object.assign(fields, joined(copied, parent));
+  }
+  if (resource !== 'invoices') return fields;
+  const customer = layer.find('customers', fields.customerId);
+  return { ...fields, placeOfSupply: body.placeOfSupply ?? customer?.stateCode ?? null };
+}
+
+function rejoin({ kind, resource, id }, layer) {
+  const parent = kind === 'update' && layer.find(resource, id);
+  for (const [child, link, copied] of (parent && JOINS[resource]) || []) {
+    for (const record of layer.where(child, link, id)) layer.amend(child, record.id, joined(copied, parent));
+  }
 }
 
 const isLocked = (record) => Boolean(record.issuedAt || record.signatureKey);
@@ -88,15 +74,6 @@ function replan(layer, enquiryId) {
 
 /** What a change does to other records, as the server will do it. */
 const KNOCK_ON = {
-  customers({ kind, id }, _before, layer) {
-    const customer = layer.find('customers', id);
-    if (kind !== 'update' || !customer) return;
-    for (const resource of OF_CUSTOMER) {
-      for (const record of layer.where(resource, 'customerId', id)) {
-        if (!isLocked(record)) layer.amend(resource, record.id, customerFields(resource, customer));
-      }
-    }
-  },
   enquiries({ kind, id, at }, _before, layer) {
     if (kind !== 'status' || layer.find('enquiries', id)?.status !== 'lost') return;
     for (const item of itemsOf(layer, id)) {
@@ -155,7 +132,10 @@ export function layOver(store, changes, context) {
     if (resource === 'business' || (problem && kind !== 'create' && kind !== 'update')) continue;
     const before = layer.find(resource, id);
     OWN[kind](change, before, layer, context);
-    if (!blocked.has(change)) KNOCK_ON[resource]?.(change, before, layer);
+    if (!blocked.has(change)) {
+      rejoin(change, layer);
+      KNOCK_ON[resource]?.(change, before, layer);
+    }
     for (const entry of historyOf(change, before, layer, context.memberId))
       layer.set('history', entry.id, entry);
     if (sent) continue;

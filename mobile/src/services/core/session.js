@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { openAccount } from './account.js';
 import { claimsOf, createClient } from './client.js';
 import { createDisk, KEYS } from './disk.js';
@@ -18,15 +19,19 @@ export function createSession({ http, storage, defaultServerUrl, ...host }) {
   const serverUrl = createSignal(defaultServerUrl);
   const client = createClient({ ...host, http, disk, serverUrl: serverUrl.get, onRefused: leave });
 
+  const show = (next) => dequal(next, state.get()) || state.set(next);
+
   /** Records and figures go; drafts, the queue and its files wait for their owner's return. */
+  async function wipe() {
+    const { account } = state.get();
+    show(nobody('signedOut'));
+    await account?.close();
+    await disk.removeUnder(KEYS.caches);
+    await disk.remove([KEYS.profile]);
+  }
+
   function leave() {
-    return inTurn('session', async () => {
-      const { account } = state.get();
-      state.set(nobody('signedOut'));
-      await account?.close();
-      await disk.removeUnder(KEYS.caches);
-      await disk.remove([KEYS.profile]);
-    });
+    return inTurn('session', wipe);
   }
 
   async function enter(userId, profile) {
@@ -38,7 +43,7 @@ export function createSession({ http, storage, defaultServerUrl, ...host }) {
     const account = memberId
       ? await openAccount({ ...host, disk, client, memberId, profile, onProfile })
       : null;
-    state.set({ status: account ? 'ready' : 'noBusiness', userId, account, invites: profile.invites });
+    show({ status: account ? 'ready' : 'noBusiness', userId, account, invites: profile.invites });
   }
 
   /** Follows storage, with no network: at start, and after another tab has changed it. */
@@ -47,8 +52,9 @@ export function createSession({ http, storage, defaultServerUrl, ...host }) {
       serverUrl.set((await disk.read(KEYS.server)) ?? defaultServerUrl);
       const [tokens, stored] = await Promise.all([disk.read(KEYS.tokens), disk.read(KEYS.profile)]);
       if (tokens && stored?.userId === claimsOf(tokens).sub) return enter(stored.userId, stored.profile);
+      if (!tokens) return wipe();
       await state.get().account?.close();
-      state.set(nobody('signedOut'));
+      show(nobody('signedOut'));
     });
 
   /** Asks the server who the stored tokens belong to. */

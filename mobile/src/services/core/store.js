@@ -1,4 +1,5 @@
 import { dequal } from 'dequal';
+import { joined, JOINS } from './joins.js';
 import { createSignal } from './signal.js';
 
 /** The resources of the working set. Deltas keep every record of these current, however it came. */
@@ -55,6 +56,18 @@ export function createStore(onTouch) {
     dirty = false;
   }
 
+  function rejoin(set) {
+    for (const [parentResource, joins] of Object.entries(JOINS)) {
+      const changedIds = new Set(set.records[parentResource].map(({ id }) => id));
+      for (const [resource, link, copied] of changedIds.size > 0 ? joins : []) {
+        for (const record of table(resource).values()) {
+          const parent = changedIds.has(record[link]) && table(parentResource).get(record[link]);
+          if (parent) upsert(resource, { ...record, ...joined(copied, parent) });
+        }
+      }
+    }
+  }
+
   function dropAllBut(set) {
     const rewound = set.revision < state.revision;
     for (const [resource, records] of tables) {
@@ -107,6 +120,7 @@ export function createStore(onTouch) {
           upsert(resource, record);
         }
       }
+      if (!set.full) rejoin(set);
       for (const { resource, id } of set.removed) drop(resource, id);
       if (set.full || set.removed.length > 0) forgotAt = set.revision;
       const extent = set.full ? { cutShort: Boolean(set.cutShort), grown: 0 } : { grown };
