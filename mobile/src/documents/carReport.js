@@ -1,21 +1,10 @@
 import { dayOf, formatDay, formatTime } from '@bilty/domain/days.js';
-import { formatStamp } from '@bilty/domain/job-documents.js';
-import { groupDigits } from '@bilty/domain/money.js';
+import { formatOdometer, formatStamp } from '@bilty/domain/job-documents.js';
 import { DAMAGE_KINDS, FUEL_LEVELS } from '@bilty/domain/statuses.js';
 import { colors } from '../constants/theme.js';
 import { css, html } from './markup.js';
 import { printedPage } from './page.js';
-import {
-  customerParty,
-  facts,
-  ifGiven,
-  joined,
-  moveParty,
-  parties,
-  signatory,
-  signatures,
-  table,
-} from './parts.js';
+import { customerParty, facts, joined, moveParty, parties, signatory, signatures, table } from './parts.js';
 
 const COLUMNS = [{ label: 'Panel' }, { label: 'Damage' }, { label: 'Note' }];
 const PHOTOS_ACROSS = 3;
@@ -77,7 +66,7 @@ export const carReportPage = (report, { business, customer, move, logo, photos, 
       facts([
         ['Make and model', report.make],
         ['Registration', report.regNo],
-        ['Odometer', ifGiven(report.odometer, (km) => `${groupDigits(km)} km`)],
+        ['Odometer', formatOdometer(report)],
         ['Fuel', FUEL_LEVELS[report.fuel]],
         ['Location stamp', formatStamp(report), { wide: true }],
       ]),

@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native';
+
+export default StyleSheet.create({
+  addition: { flexGrow: 1, minWidth: '45%' },
+});
