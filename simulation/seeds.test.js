@@ -1,31 +1,32 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { test } from 'node:test';
-import { startBackend } from '../backend/testing/harness.js';
-import { simulate } from './run.js';
+import { Worker } from 'node:worker_threads';
 
 const FIRST = Number(process.env.FIRST_SEED ?? 1);
 const COUNT = Number(process.env.SEEDS ?? 200);
-/** Seeds share a backend, as businesses do, since starting one costs more than running a seed. */
-const SEEDS_A_BACKEND = 50;
+const BATCH = 100;
+const WORKERS = Math.ceil(availableParallelism() / 2);
 
 test(`nothing is lost, doubled or leaked in ${COUNT} seeds of work on a bad network`, async (t) => {
-  const totals = {};
-  const failures = [];
-  for (let first = FIRST; first < FIRST + COUNT; first += SEEDS_A_BACKEND) {
-    const backend = await startBackend({ checkReplies: false });
-    const start = backend.clock.now();
-    for (let seed = first; seed < Math.min(first + SEEDS_A_BACKEND, FIRST + COUNT); seed += 1) {
-      // Each seed starts alike, so that one can be run again alone.
-      backend.clock.set(start);
-      await backend.db.deleteFrom('attempts').execute();
-      const counts = await simulate(backend, seed).catch(
-        (error) => void failures.push(`Seed ${seed}: ${error.stack}`),
-      );
-      for (const [name, count] of Object.entries(counts ?? {})) totals[name] = (totals[name] ?? 0) + count;
+  const seeds = Array.from({ length: COUNT }, (_seed, index) => FIRST + index);
+  const results = [];
+  async function runBatches() {
+    while (seeds.length > 0) {
+      const worker = new Worker(new URL('batch.js', import.meta.url), { workerData: seeds.splice(0, BATCH) });
+      const [batch] = await once(worker, 'message');
+      results.push(...batch);
     }
-    await backend.close();
+  }
+  await Promise.all(Array.from({ length: WORKERS }, runBatches));
+
+  const totals = {};
+  for (const [name, count] of results.flatMap(({ counts = {} }) => Object.entries(counts))) {
+    totals[name] = (totals[name] ?? 0) + count;
   }
   t.diagnostic(JSON.stringify(totals));
+  const failures = results.flatMap(({ failure }) => failure ?? []);
   assert.ok(failures.length === 0, failures.join('\n\n'));
   assert.ok(totals.applied > 0);
 });

@@ -6,9 +6,6 @@ import { createSignal } from './signal.js';
 export const TIMEOUTS = { check: 8_000, usual: 20_000, file: 180_000 };
 const GATEWAY_DOWN = [502, 503, 504];
 
-/** The access token's `{sub, memberId, businessId, role, exp}`. */
-export const claimsOf = (tokens) => jwtDecode(tokens.accessToken);
-
 const isType = (response, type) => String(response.headers['content-type']).includes(type);
 
 /**
@@ -42,15 +39,16 @@ export function createClient({ http, disk, lock, now, serverUrl, onRefused }) {
 
   // A token that looks expired on arrival shows a wrong clock; then only a 401 prompts a refresh.
   async function store({ accessToken, refreshToken }) {
-    const expiresAt = claimsOf({ accessToken }).exp * 1000;
-    const tokens = { accessToken, refreshToken, expiresAt: expiresAt > now() ? expiresAt : null };
+    const { sub: userId, memberId, exp } = jwtDecode(accessToken);
+    const expiresAt = exp * 1000 > now() ? exp * 1000 : null;
+    const tokens = { accessToken, refreshToken, userId, memberId, expiresAt };
     await disk.keep(KEYS.tokens, tokens);
     return tokens;
   }
 
   async function tokensOf(memberId) {
     const tokens = await disk.read(KEYS.tokens);
-    if (!tokens || (memberId && claimsOf(tokens).memberId !== memberId)) throw signedOut();
+    if (!tokens || (memberId && tokens.memberId !== memberId)) throw signedOut();
     return tokens;
   }
 

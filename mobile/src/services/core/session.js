@@ -1,6 +1,6 @@
 import { dequal } from 'dequal';
 import { openAccount } from './account.js';
-import { claimsOf, createClient } from './client.js';
+import { createClient } from './client.js';
 import { createDisk, KEYS } from './disk.js';
 import { createSignal } from './signal.js';
 import { createLocks } from './turns.js';
@@ -51,7 +51,7 @@ export function createSession({ http, storage, defaultServerUrl, ...host }) {
     inTurn('session', async () => {
       serverUrl.set((await disk.read(KEYS.server)) ?? defaultServerUrl);
       const [tokens, stored] = await Promise.all([disk.read(KEYS.tokens), disk.read(KEYS.profile)]);
-      if (tokens && stored?.userId === claimsOf(tokens).sub) return enter(stored.userId, stored.profile);
+      if (tokens && stored?.userId === tokens.userId) return enter(stored.userId, stored.profile);
       if (!tokens) return wipe();
       await state.get().account?.close();
       show(nobody('signedOut'));
@@ -62,7 +62,7 @@ export function createSession({ http, storage, defaultServerUrl, ...host }) {
     const tokens = await disk.read(KEYS.tokens);
     if (!tokens) return;
     const profile = (await client.request({ url: '/me' })).data;
-    await disk.keep(KEYS.profile, { userId: claimsOf(tokens).sub, profile });
+    await disk.keep(KEYS.profile, { userId: tokens.userId, profile });
     await resume();
   }
 
