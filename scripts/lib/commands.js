@@ -12,13 +12,14 @@ export const MOBILE = path.join(ROOT, 'mobile');
 
 export const announce = (step) => console.error(`\n> ${step}`);
 
-class CommandFailed extends Error {}
+/** Ends a script with a sentence and no stack trace. */
+export class Stop extends Error {}
 
 /** Runs a program on this terminal, and rejects unless it succeeds. */
 export async function run(command, args, { cwd = ROOT, env, name = command, ...options } = {}) {
   const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio: 'inherit', ...options });
   const [code, signal] = await once(child, 'exit');
-  if (code !== 0) throw new CommandFailed(`${name} failed (${signal ?? `exit code ${code}`}).`);
+  if (code !== 0) throw new Stop(`${name} failed (${signal ?? `exit code ${code}`}).`);
 }
 
 /** Runs an installed package's command with this Node, which needs no shell on any system. */
@@ -56,12 +57,11 @@ export function findProgram(...names) {
   return names.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(isExecutable);
 }
 
-/** Runs a script's steps. A failed program has already printed why, so it needs no stack trace. */
 export async function script(steps) {
   try {
     await steps();
   } catch (error) {
-    console.error(error instanceof CommandFailed ? `\n${error.message}` : error);
+    console.error(error instanceof Stop ? `\n${error.message}` : error);
     process.exitCode = 1;
   }
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { MOBILE, ROOT, announce, runExpo } from './commands.js';
+import { MOBILE, ROOT, Stop, announce, runExpo } from './commands.js';
 import { filesBelow } from './files.js';
 
 const STAMP = 'sources.sha256';
@@ -24,7 +24,7 @@ export async function buildWeb(out = path.join(ROOT, 'build', 'web')) {
   const stamp = path.join(out, STAMP);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === hash) return;
   if (existsSync(out) && !existsSync(stamp) && filesBelow(out).length > 0) {
-    throw new Error(`${out} holds other files, which a build would replace. Choose an empty folder.`);
+    throw new Stop(`${out} holds other files, which a build would replace. Choose an empty folder.`);
   }
 
   announce('Building the browser version. This takes about a minute.');
