@@ -90,8 +90,11 @@ export async function syncNow() {
 }
 
 async function followOtherTab(key) {
-  if (key.startsWith(KEYS.caches) || key.startsWith('bilty:draft:')) return;
+  if (key.startsWith(KEYS.caches)) return;
   await session.resume();
+  // A change that has left the queue is on the server, and must not vanish from this tab meanwhile.
+  const { account } = session.state.get();
+  if (account && key.startsWith(KEYS.queue(account.memberId)) && inForeground()) await syncNow();
 }
 
 /** Opens the stored session and keeps it in step while the app is in the foreground. Returns `stop`. */

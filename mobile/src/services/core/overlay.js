@@ -131,12 +131,13 @@ export function layOver(store, changes, context) {
     const { kind, resource, id, sent, problem } = change;
     if (resource === 'business' || (problem && kind !== 'create' && kind !== 'update')) continue;
     const before = layer.find(resource, id);
+    const stageBefore = layer.find('enquiries', before?.enquiryId ?? change.body.enquiryId)?.status;
     OWN[kind](change, before, layer, context);
     if (!blocked.has(change)) {
       rejoin(change, layer);
       KNOCK_ON[resource]?.(change, before, layer);
     }
-    for (const entry of historyOf(change, before, layer, context.memberId))
+    for (const entry of historyOf(change, { before, stageBefore }, layer, context.memberId))
       layer.set('history', entry.id, entry);
     if (sent) continue;
     const enquiryId = resource === 'history' ? change.body.enquiryId : null;

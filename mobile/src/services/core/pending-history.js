@@ -15,7 +15,7 @@ function enquiryEvents({ kind, body }, before, after) {
 }
 
 const scheduleEvents = ({ kind, body }, before, after) => [
-  kind === 'create' && { kind: 'scheduled', from: after.type, to: after.at },
+  kind === 'create' && !body.done && { kind: 'scheduled', from: after.type, to: after.at },
   kind === 'update' && body.at && { kind: 'moved', from: before.at, to: after.at },
   body.done && { kind: 'done', from: after.type, note: after.note },
 ];
@@ -27,7 +27,7 @@ const jobEvents = ({ kind }, before, after) => [
 const EVENTS = { enquiries: enquiryEvents, scheduleItems: scheduleEvents, jobs: jobEvents };
 
 /** The history entries that the server will write for a change, to show until it has. */
-export function historyOf(change, before, layer, memberId) {
+export function historyOf(change, { before, stageBefore }, layer, memberId) {
   const { resource, id, body, at, slot, sent, revision } = change;
   const entry = {
     ...BLANKS.history,
@@ -45,15 +45,20 @@ export function historyOf(change, before, layer, memberId) {
   const after = layer.find(resource, id);
   if (!after || !EVENTS[resource] || change.problem) return [];
   const subject = resource === 'jobs' ? { jobId: id } : { enquiryId: after.enquiryId ?? id };
-  const written = layer.where('history', 'recordId', id).filter((held) => held.revision > revision);
-  return EVENTS[resource](change, before, after)
-    .filter((event) => event && !written.some(({ kind }) => kind === event.kind))
-    .map((event) => ({
-      ...entry,
-      ...subject,
-      ...event,
-      id: `${slot}:${event.kind}`,
-      resource,
-      recordId: id,
-    }));
+  const stage = resource === 'scheduleItems' ? layer.find('enquiries', after.enquiryId)?.status : stageBefore;
+  const advance = stage !== stageBefore && {
+    kind: 'status',
+    from: stageBefore,
+    to: stage,
+    resource: 'enquiries',
+    recordId: after.enquiryId,
+  };
+  const isWritten = ({ recordId, kind }) =>
+    layer
+      .where('history', 'recordId', recordId)
+      .some((held) => held.kind === kind && held.revision > revision);
+  return [...EVENTS[resource](change, before, after), advance]
+    .filter(Boolean)
+    .map((event) => ({ ...entry, ...subject, id: `${slot}:${event.kind}`, resource, recordId: id, ...event }))
+    .filter((event) => !isWritten(event));
 }

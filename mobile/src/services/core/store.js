@@ -40,7 +40,8 @@ export function createStore(onTouch) {
     const held = table(resource).get(record.id);
     if (held && held.revision > record.revision) return;
     // Lists leave out an issued document's frozen parts, which never change.
-    const next = held?.frozen && !record.frozen ? { ...record, frozen: held.frozen } : record;
+    const { frozen = null, ...listed } = record;
+    const next = frozen ? record : held?.frozen ? { ...listed, frozen: held.frozen } : listed;
     if (dequal(held, next)) return;
     table(resource).set(record.id, next);
     touch(resource, record.id);
