@@ -54,3 +54,9 @@ export const DEFAULT_TEMPLATES = [
     text: 'Namaste {name}, did you get a chance to look at our quotation? I am happy to answer any question. {me}, {business}',
   },
 ];
+
+/** A source as the business spells it, so that "justdial" and "Just Dial" count with "Justdial". */
+export function usualSource(text, sources) {
+  const key = (source) => source.toLowerCase().replace(/[\s.-]/g, '');
+  return text && (sources.find((source) => key(source) === key(text)) ?? text);
+}

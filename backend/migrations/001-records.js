@@ -117,7 +117,7 @@ const INDEXES = {
   customers: { Recent: `${NEWEST} erasedAt search`, Phone: 'phone', AltPhone: 'altPhone', ...CHANGED },
   enquiries: {
     Recent: `${NEWEST} status source moveDate assigneeId search`,
-    Status: `status ${NEWEST} nextAt contactedAt quoteValidUntil moveDate quotedTotal source assigneeId`,
+    Status: `status ${NEWEST} nextAt contactedAt quoteValidUntil moveDate quotedTotal source assigneeId search`,
     Customer: `customerId ${NEWEST}`,
     Route: `route status ${NEWEST}`,
     Imported: { unique: 'importKey' },

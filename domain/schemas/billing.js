@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { PAYMENT_MODES } from '../statuses.js';
+import { OVER_BALANCE } from '../totals.js';
 import * as f from './fields.js';
 
 const priced = {
@@ -32,3 +33,18 @@ export const receiptIssue = z.object({
 });
 
 export const withReason = z.object({ reason: f.requiredText(f.LIMITS.address, 'Give the reason') });
+
+/** What an invoice lacks before it can be issued, as `{field: message}`, or null. */
+export function invoiceIssueProblem({ customerName, placeOfSupply }) {
+  if (customerName && placeOfSupply) return null;
+  return {
+    ...(!customerName && { customerName: "Enter the customer's name to issue this invoice" }),
+    ...(!placeOfSupply && { placeOfSupply: 'Choose the place of supply to issue this invoice' }),
+  };
+}
+
+/** What is wrong with a receipt against an invoice, as `{field: message}`, or null. */
+export function receiptProblem({ amount, date }, invoice, today) {
+  if (amount > invoice.balance) return { amount: OVER_BALANCE };
+  return date > today ? { date: 'A receipt cannot be dated in the future' } : null;
+}
