@@ -6,4 +6,5 @@ export const ENDPOINTS = {
   business: '/business',
   todo: '/enquiries/todo',
   enquiryCounts: '/enquiries/counts',
+  priceGuide: (enquiryId) => `/enquiries/${enquiryId}/price-guide`,
 };
