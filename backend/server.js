@@ -8,13 +8,16 @@ async function serve() {
   const settings = readSettings(process.env);
   const { port, stop } = await startServer(settings);
 
+  async function finish() {
+    console.log('Stopping once the requests in flight are answered.');
+    const limit = setTimeout(() => exitWith(new Error('Stopped with requests unfinished.')), PATIENCE);
+    await stop().catch(exitWith);
+    clearTimeout(limit);
+    console.log('Bilty has stopped.');
+  }
   // Ctrl+C arrives twice under npm: once from the terminal, and once passed on.
   let stopping;
-  function stopOnce() {
-    setTimeout(() => exitWith(new Error('Stopped with requests unfinished.')), PATIENCE).unref();
-    stopping ??= stop().then(() => console.log('Bilty has stopped.'), exitWith);
-    return stopping;
-  }
+  const stopOnce = () => (stopping ??= finish());
   process.on('SIGINT', stopOnce).on('SIGTERM', stopOnce);
 
   for (const origin of originsOf(settings.host, port)) console.log(`Bilty is running at ${origin}`);

@@ -3,7 +3,7 @@
  *
  *   server     The real server, empty, for this test alone: `url`, `dataDir`, `codes` (a Map of identity
  *              to its last code), `channels` (set `phone` or `email` false), `stop()`, `start()`,
- *              `restart()`, and the people of backend/testing/people.js, such as `newOwner(profile)`.
+ *              `restart()`, `runUpkeep()`, and people from backend/testing/people.js, such as `newOwner()`.
  *   owner      An API client (backend/testing/client.js) for the owner of a new business, with
  *              `identity`, `member` and `business`. Seed with it and backend/testing/work.js.
  *   staff      The same for a staff member of that business.
@@ -18,8 +18,9 @@
  */
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { startLiveServer } from '../../backend/testing/live-server.js';
 import { sharedClock } from './clock.js';
-import { startTestServer } from './server.js';
+import { signInThroughScreen } from './sign-in.js';
 
 export { expect };
 
@@ -31,9 +32,9 @@ export const test = base.extend({
   clock: ({}, use) => use(sharedClock()),
 
   async server({ clock }, use) {
-    const server = await startTestServer(clock);
+    const server = await startLiveServer(clock, { WEB_DIR: process.env.WEB_DIR, DAILY_BACKUP: 'false' });
     await use(server);
-    await server.discard();
+    await server.stop();
   },
 
   baseURL: ({ server }, use) => use(server.url),
@@ -59,16 +60,7 @@ export const test = base.extend({
 
   signIn: ({ page: firstPage, server }, use) =>
     use(async (person, page = firstPage) => {
-      const identity = person.identity ?? person;
-      const codeField = page.getByLabel('Six-digit code');
-      server.codes.delete(identity);
-      await page.goto('/app/');
-      await page.getByLabel('Mobile number or e-mail').fill(identity);
-      await page.getByRole('button', { name: 'Send code' }).click();
-      await codeField.waitFor();
-      await codeField.fill(server.codes.get(identity));
-      await page.getByRole('button', { name: 'Sign in', exact: true }).click();
-      await codeField.waitFor({ state: 'hidden' });
+      await signInThroughScreen(page, person.identity ?? person, (identity) => server.codes.get(identity));
       return page;
     }),
 

@@ -1,0 +1,73 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { program } from 'commander';
+import { readSettings } from '../backend/core/settings.js';
+import { backUp } from '../backend/operations/backups.js';
+import { exitWith } from '../backend/operations/console.js';
+import { moveToPostgres } from '../backend/operations/move.js';
+import { restore } from '../backend/operations/restore.js';
+
+const { description, version } = JSON.parse(
+  readFileSync(new URL('../package.json', import.meta.url), 'utf8'),
+);
+const settings = () => readSettings(process.env);
+
+program
+  .name('bilty')
+  .description(description)
+  .version(version)
+  .showHelpAfterError()
+  .addHelpText(
+    'after',
+    '\nSettings come from the environment: PORT, HOST, DATA_DIR, DATABASE_URL and those in docs/hosting.md.',
+  );
+
+program
+  .command('serve')
+  .description('run the API and the browser app')
+  .action(() => import('../backend/server.js'));
+
+program
+  .command('backup')
+  .description('copy the database and the media, also while the server runs')
+  .argument('[folder]', 'a new folder; by default one beside the daily backups, kept 21 days')
+  .action(async (folder) => {
+    console.log(
+      `Backed up to ${await backUp(settings(), { now: Date.now(), folder: folder && resolve(folder) })}`,
+    );
+  });
+
+program
+  .command('restore')
+  .description("replace all data with a backup's; stop the server first")
+  .argument('<folder>', 'the backup')
+  .option(
+    '--confirm-numbers',
+    'have every owner confirm the next document numbers, if the ledger may be behind',
+  )
+  .action(async (folder, { confirmNumbers }) => {
+    const { replaced, unconfirmed } = await restore(settings(), resolve(folder), {
+      now: Date.now(),
+      confirmNumbers,
+    });
+    console.log(`Restored from ${resolve(folder)}`);
+    if (replaced) console.log(`What it replaced is kept for 21 days in ${replaced}`);
+    if (!unconfirmed.length) return;
+    console.log('The ledger cannot say what these businesses issued or deleted after the backup.');
+    console.log('Each owner must confirm the next numbers in Business profile, and repeat any deletion:');
+    for (const name of unconfirmed) console.log(`  ${name}`);
+  });
+
+program
+  .command('move-to-postgres')
+  .description(
+    'move the SQLite data in DATA_DIR into the empty database at DATABASE_URL; stop the server first',
+  )
+  .action(async () => {
+    const kept = await moveToPostgres(settings(), { now: Date.now() });
+    console.log('Moved to PostgreSQL. Keep DATABASE_URL set from now on.');
+    console.log(`The SQLite data is kept for 21 days in ${kept}`);
+  });
+
+await program.parseAsync().catch(exitWith);
