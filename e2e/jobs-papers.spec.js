@@ -46,7 +46,7 @@ test('a bilty cannot be shared without a vehicle number, and then is shared as B
   expect((await owner.get('/bilties')).total).toBe(1);
 });
 
-test('offline, a bilty is saved and previewed, and shared once the signal is back', async ({
+test('offline, a bilty is saved and previewed, issued once the signal is back, and shared again without one', async ({
   page,
   context,
   owner,
@@ -68,6 +68,12 @@ test('offline, a bilty is saved and previewed, and shared once the signal is bac
 
   await context.setOffline(false);
   expect((await printedOn(page, 'Share')).title).toBe('BL-2027-0001');
+
+  await button(page, 'Back').click();
+  await expect(button(page, /^BL-2027-0001/)).toBeVisible();
+  await context.setOffline(true);
+  await button(page, /^BL-2027-0001/).click();
+  expect((await printedOn(page, 'Share PDF')).text).toContain('DL1LAB1234');
 });
 
 test("an untouched draft bilty takes a colleague's edit, and can be deleted", async ({
@@ -119,7 +125,9 @@ test("a packing slip starts from the survey's list, and takes box after box", as
   await expect(field(page, 'Box number')).toHaveValue('4');
   await expect(field(page, 'Contents')).toBeFocused();
   await expectAccessible(page);
-  await page.keyboard.type('Mixer');
+  await page.keyboard.type('Mixer\n');
+  await expect(field(page, 'Box number')).toHaveValue('5');
+  await page.keyboard.type('Kettle');
   await button(page, 'Done').click();
   await button(page, /^Sofa/).click();
   await button(page, 'Remove').click();
@@ -133,6 +141,7 @@ test("a packing slip starts from the survey's list, and takes box after box", as
       { boxNo: 2, contents: 'Double bed', condition: 'Scratched' },
       { boxNo: 3, contents: 'Crockery', room: 'Kitchen', qty: 24, condition: 'Fragile' },
       { boxNo: 4, contents: 'Mixer', room: 'Kitchen', qty: 1 },
+      { boxNo: 5, contents: 'Kettle' },
     ]);
   const { title, text } = await printedOn(page, 'Share PDF');
   expect(title).toBe('Packing slip Kavita Nair');
@@ -170,11 +179,16 @@ test('with camera and location denied, a car report shows the settings hint and 
   await button(page, 'Settings').click();
   await button(page, 'OK').click();
 
+  await button(page, 'Back').click();
+  await button(page, 'Add car report').click();
+  await expect(field(page, 'Make and model')).toHaveValue('Maruti Swift');
   await button(page, 'Save report').click();
   await expect(button(page, /^Car condition report.*Maruti Swift/)).toBeVisible();
   await expect
     .poll(() => firstOf(owner, '/car-reports'))
     .toMatchObject({ make: 'Maruti Swift', photoKeys: [], lat: null });
+  await button(page, 'Add car report').click();
+  await expect(field(page, 'Make and model')).toHaveValue('');
 });
 
 async function signOnPad(page) {

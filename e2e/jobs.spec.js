@@ -157,7 +157,7 @@ test('each status move is confirmed first, and a closed job has none left', asyn
     ['Close job', 'closed'],
   ]) {
     await button(page, move).click();
-    await button(dialog, move).click();
+    await button(dialog, 'Yes').click();
     await expect.poll(() => owner.get(`/jobs/${job.id}`)).toMatchObject({ status });
   }
   await expect(button(page, /^Mark |Close job|More actions/)).toHaveCount(0);

@@ -23,6 +23,9 @@ const styles = css`
     object-fit: contain;
     background: ${colors.page};
   }
+  .ink {
+    height: 72pt;
+  }
   .rows td {
     padding-top: 3pt;
     padding-bottom: 3pt;

@@ -1,3 +1,4 @@
+import { frozenBilty, frozenInvoice, frozenQuotation } from '@bilty/domain/frozen.js';
 import { derivedFields } from '@bilty/domain/new-records.js';
 import { RESOURCES } from '@bilty/domain/resources.js';
 import { previewPdf, sharePdf } from '../device/print';
@@ -37,12 +38,13 @@ async function issuedBilties(jobId) {
 async function currentFacts(resource, { enquiryId, jobId }) {
   const move = await (jobId ? fetchRecord('jobs', jobId) : fetchRecord('enquiries', enquiryId));
   const known = { name: move.customerName, phone: move.customerPhone };
-  return {
-    business: currentAccount().view.business(),
-    customer: await fetchRecord('customers', move.customerId).catch(offlineGives(known)),
-    move,
-    bilties: resource === 'invoices' ? await issuedBilties(jobId) : [],
-  };
+  const business = currentAccount().view.business();
+  const customer = await fetchRecord('customers', move.customerId).catch(offlineGives(known));
+  if (resource === 'quotations') return frozenQuotation({ business, customer, enquiry: move });
+  const ofJob = { business, customer, job: move };
+  return resource === 'invoices'
+    ? frozenInvoice({ ...ofJob, bilties: await issuedBilties(jobId) })
+    : frozenBilty(ofJob);
 }
 
 async function pageFor(resource, given) {

@@ -1,4 +1,5 @@
 import { localTaxName } from '@bilty/domain/states.js';
+import { routeLabel } from '../components/words.js';
 import { charges } from './charges.js';
 import { printedPage } from './page.js';
 import {
@@ -8,7 +9,6 @@ import {
   moveParty,
   parties,
   printedDay,
-  printedRoute,
   printedState,
   printedWeight,
   section,
@@ -35,7 +35,7 @@ const paymentRows = ({ paid, balance }) =>
 const biltyFacts = (bilty) => [
   ['Bilty', bilty.number],
   ['Vehicle', bilty.vehicleNo ?? '–'],
-  ['Route', printedRoute(bilty) || '–'],
+  ['Route', routeLabel(bilty) ?? '–'],
   ['Weight', printedWeight(bilty.weightKg) ?? '–'],
 ];
 

@@ -1,6 +1,7 @@
 import { formatDay } from '@bilty/domain/days.js';
 import { formatPhone } from '@bilty/domain/phone.js';
 import { stateFor } from '@bilty/domain/states.js';
+import { routeLabel } from '../components/words.js';
 import { html } from './markup.js';
 
 const isGiven = (value) => Boolean(value) || value === 0;
@@ -16,12 +17,6 @@ export const printedDay = (day) => ifGiven(day, formatDay);
 
 /** "Maharashtra (27)", or null for no state. */
 export const printedState = (code) => ifGiven(stateFor(code), (state) => `${state.name} (${state.code})`);
-
-/** "Pune → Kochi", or the one end that is known. */
-export const printedRoute = ({ fromCity, toCity }) =>
-  fromCity && toCity
-    ? `${fromCity} → ${toCity}`
-    : joined([fromCity && `From ${fromCity}`, toCity && `To ${toCity}`]);
 
 /** Text or markup under a small heading; nothing at all when there is none. */
 export const section = (heading, content) =>
@@ -69,7 +64,7 @@ export const customerParty = (heading, customer) => ({
 /** A move's two ends as one of `parties`. */
 export const moveParty = (move) => ({
   heading: 'Move',
-  name: printedRoute(move),
+  name: routeLabel(move),
   lines: [
     move.pickupAddress && `Pickup: ${move.pickupAddress}`,
     move.dropAddress && `Drop: ${move.dropAddress}`,

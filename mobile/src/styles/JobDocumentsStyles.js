@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
 
 export default StyleSheet.create({
-  addition: { flexGrow: 1, minWidth: '45%' },
+  addition: { flexGrow: 1, flexBasis: '45%' },
 });

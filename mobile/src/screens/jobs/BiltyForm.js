@@ -10,6 +10,7 @@ import {
   customerLabel,
   dotted,
   MoneyField,
+  Notice,
   NumberField,
   OnlineButton,
   PhoneField,
@@ -70,6 +71,7 @@ function DraftBilty({ job, record, customer, enquiry }) {
         </>
       }
     >
+      <Notice tone="blue">Sharing numbers the bilty and locks it.</Notice>
       <Card title="Vehicle">
         <TextField name="vehicleNo" label="Vehicle number" autoCapitalize="characters" autoCorrect={false} />
         <TextField name="driverName" label="Driver's name" autoCapitalize="words" />
@@ -105,12 +107,7 @@ function DraftBilty({ job, record, customer, enquiry }) {
           options={PAY_BASES}
           hint="Paid by the consignor, to-pay by the consignee, or billed later"
         />
-        <TextField
-          name="remarks"
-          label="Remarks"
-          hint="Sharing gives the bilty its number. After that it cannot be changed."
-          multiline
-        />
+        <TextField name="remarks" label="Remarks" multiline />
       </Card>
     </Screen>
   );

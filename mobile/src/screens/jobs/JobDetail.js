@@ -10,6 +10,7 @@ import {
   customerLabel,
   dotted,
   Facts,
+  IconButton,
   Loaded,
   RecordRow,
   routeLabel,
@@ -19,6 +20,7 @@ import {
   StatusPill,
   toast,
 } from '../../components';
+import { callNumber } from '../../device/reach';
 import { useAction } from '../../hooks';
 import { setStatus } from '../../services/changes';
 import { useRecord } from '../../services/reads';
@@ -43,7 +45,7 @@ function questionFor(job, status) {
   return {
     title: `${MOVES[status]}?`,
     message: consequences.filter(Boolean).join(' '),
-    action: MOVES[status],
+    action: cancelling ? MOVES.cancelled : 'Yes',
     cancel: cancelling ? 'Keep job' : 'Not yet',
     danger: cancelling,
   };
@@ -81,6 +83,7 @@ function Job({ navigation, job, refresh }) {
     await setStatus('jobs', job.id, { status });
     toast.success(`Job is ${JOB_STATUSES[status].label.toLowerCase()}`);
   });
+  const [call] = useAction(() => callNumber(job.customerPhone));
   const { next } = JOB_STATUSES[job.status];
   const forward = next.filter((status) => status !== 'cancelled');
   const buttons = forward.map((status, index) => (
@@ -120,6 +123,7 @@ function Job({ navigation, job, refresh }) {
           title={job.customerName ?? 'Customer'}
           subtitle={formatPhone(job.customerPhone)}
           onPress={() => navigation.navigate('CustomerDetail', { id: job.customerId })}
+          actions={<IconButton icon="call-outline" tone="blue" label="Call the customer" onPress={call} />}
         />
       </Card>
       <Section

@@ -9,7 +9,7 @@ function emptyMessage(query, status) {
   if (query) return `No job matches “${query}”.`;
   return status
     ? `No job is ${JOB_STATUSES[status].label.toLowerCase()}.`
-    : 'No jobs yet. Accept a quotation, or add one.';
+    : 'No jobs yet. Add the first one.';
 }
 
 export function Jobs({ navigation }) {

@@ -5,10 +5,10 @@ import { useSchemaForm } from '../../hooks';
 
 const ITEM = packingSlip.create.shape.items.unwrap().element;
 
-function Fields({ autoFocus }) {
+function Fields(contentsInput) {
   return (
     <>
-      <TextField name="contents" label="Contents" autoFocus={autoFocus} />
+      <TextField name="contents" label="Contents" {...contentsInput} />
       <Columns>
         <NumberField name="boxNo" label="Box number" whole />
         <NumberField name="qty" label="Quantity" whole />
@@ -49,7 +49,13 @@ export function AddItemSheet({ items, draftKey, onAdd, onClose }) {
         </Columns>
       }
     >
-      <Fields autoFocus />
+      <Fields
+        autoFocus
+        returnKeyType="next"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onSubmitEditing={add}
+      />
     </Sheet>
   );
 }

@@ -1,18 +1,11 @@
-import { useEffect, useState } from 'react';
 import { Image, View } from 'react-native';
 import { Icon } from '../../components';
-import { useSync } from '../../context/SyncContext';
-import { mediaDataUri } from '../../services/online';
+import { usePicture } from '../../hooks/usePicture';
 import styles from '../../styles/CarPhotosStyles';
 
-/** A queued or uploaded picture. One out of reach shows an icon, and is tried again with the signal. */
+/** A queued or uploaded picture. One that is loading or out of reach shows an icon. */
 export function StoredPicture({ mediaKey, label, style, resizeMode = 'cover' }) {
-  const { online } = useSync();
-  const [uri, setUri] = useState(null);
-  useEffect(() => {
-    if (!uri) mediaDataUri(mediaKey).then(setUri, () => setUri(null));
-  }, [mediaKey, online, uri]);
-
+  const uri = usePicture(mediaKey);
   if (uri)
     return (
       <Image
@@ -26,7 +19,7 @@ export function StoredPicture({ mediaKey, label, style, resizeMode = 'cover' }) 
     );
   return (
     <View role="img" aria-label={`${label}, not loaded`} style={[style, styles.missing]}>
-      <Icon name={online ? 'image-outline' : 'cloud-offline-outline'} />
+      <Icon name={uri === null ? 'cloud-offline-outline' : 'image-outline'} />
     </View>
   );
 }
