@@ -1,7 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { DialogHost, ToastHost } from './src/components';
+import { ContactHost, DialogHost, ToastHost } from './src/components';
 import { SessionProvider } from './src/context/SessionContext';
 import { SyncProvider } from './src/context/SyncContext';
 import { Navigation } from './src/navigation/Navigation';
@@ -14,6 +14,7 @@ export default function App() {
           <SessionProvider>
             <SyncProvider>
               <Navigation />
+              <ContactHost />
               <DialogHost />
               <ToastHost />
             </SyncProvider>

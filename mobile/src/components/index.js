@@ -1,6 +1,10 @@
 export { Button, IconButton, OnlineButton } from './Button';
 export { Card, Figure, Section } from './Card';
 export { Chip, Chips } from './Chips';
+export { LostSheet } from './contact/LostSheet';
+export { TimeSheet } from './contact/TimeSheet';
+export { useOpenItems } from './contact/useOpenItems';
+export { askNextStep, ContactButtons, ContactHost, startCall, startMessage } from './ContactFlow';
 export { askReason, confirm, DialogHost, tell } from './Dialog';
 export {
   ChipsField,

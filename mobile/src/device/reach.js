@@ -1,8 +1,16 @@
-import { Linking } from 'react-native';
-
-const open = (url, failure) => Linking.openURL(url).catch(() => Promise.reject(new Error(failure)));
+import { openApp } from './openApp';
+import { shareText } from './share';
 
 /** Both take a 10-digit mobile number, and reject with a message fit to show. */
-export const callNumber = (phone) => open(`tel:+91${phone}`, 'This device cannot make calls.');
 
-export const openWhatsApp = (phone) => open(`https://wa.me/91${phone}`, 'WhatsApp could not be opened.');
+export async function callNumber(phone) {
+  if (!(await openApp(`tel:+91${phone}`))) throw new Error('This device cannot make calls.');
+}
+
+/** Without WhatsApp, the text goes to the share sheet, so that it can be sent some other way. */
+export async function openWhatsApp(phone, text) {
+  const message = text ? `&text=${encodeURIComponent(text)}` : '';
+  if (await openApp(`whatsapp://send?phone=91${phone}${message}`)) return;
+  if (!text) throw new Error('WhatsApp is not on this phone.');
+  await shareText(text);
+}
