@@ -31,8 +31,15 @@ const MISHAPS = {
   storageFills: ({ phone, chance }) =>
     void (phone.hasRoom = chance.oneIn(2) ? () => true : () => !chance.oneIn(5)),
   async swap({ phone, chance, people }) {
+    const { account, delay } = phone;
+    // One slow request is still on its way when the next person has signed in.
+    phone.delay = () => 150;
+    const sending = account?.sync.push().catch(unlessShown);
+    await turns(1);
+    phone.delay = delay;
     await phone.session.signOut();
     await phone.signIn(chance.pick(people));
+    await sending;
   },
   async sessionEnds({ phone, backend }) {
     const { userId } = phone.session.state.get();
@@ -68,11 +75,12 @@ async function live(world) {
       const isStuck = account.outbox.changes.get().some(({ problem }) => problem) && chance.oneIn(4);
       await finish((isStuck ? WORK.settleParked : chance.pick(Object.values(WORK)))(step));
       // Left running, so that later steps, restarts and swaps fall in the middle of it.
-      if (chance.oneIn(2)) underWay.push(finish(account.sync.run()));
+      if (chance.oneIn(2)) underWay.push(finish(account.sync.run()).catch((error) => error));
       await turns(chance.below(12));
     }
   }
-  await Promise.all(underWay);
+  const [fault] = (await Promise.all(underWay)).filter((outcome) => outcome instanceof Error);
+  if (fault) throw fault;
 }
 
 /** With the faults over, everyone who left changes on a phone comes back to it. Gives what stays queued. */

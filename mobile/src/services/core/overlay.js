@@ -102,6 +102,18 @@ function createLayer(store) {
     tables.get(resource)?.has(id) ? tables.get(resource).get(id) : (store.table(resource).get(id) ?? null);
   const set = (resource, id, record) =>
     tables.set(resource, (tables.get(resource) ?? new Map()).set(id, record));
+
+  // A long queue asks for many records' children, so each table is gone through once.
+  const indexes = {};
+  function storedBy(resource, field) {
+    const name = `${resource}.${field}`;
+    if (indexes[name]) return indexes[name];
+    const index = new Map();
+    for (const [id, { [field]: value }] of store.table(resource))
+      index.set(value, [...(index.get(value) ?? []), id]);
+    return (indexes[name] = index);
+  }
+
   return {
     tables,
     find,
@@ -111,10 +123,8 @@ function createLayer(store) {
       if (record) set(resource, id, { ...record, ...fields });
     },
     where(resource, field, value) {
-      const ids = new Set();
-      for (const records of [store.table(resource), tables.get(resource) ?? []]) {
-        for (const [id, record] of records) if (record?.[field] === value) ids.add(id);
-      }
+      const ids = new Set(storedBy(resource, field).get(value));
+      for (const [id, record] of tables.get(resource) ?? []) if (record?.[field] === value) ids.add(id);
       return [...ids].map((id) => find(resource, id)).filter(Boolean);
     },
   };

@@ -12,6 +12,10 @@ const differing = (record, fields) =>
     ),
   );
 
+/** Lines are replaced whole, so an edit of them names the version that it was made on. */
+const guarded = (body, version) =>
+  version && Object.values(body).some(Array.isArray) ? { ...body, version } : body;
+
 /** Work done offline keeps its own time. */
 function stamped(kind, resource, body, at) {
   if (resource === 'scheduleItems') return body.done ? { ...body, doneAt: body.doneAt ?? at } : body;
@@ -57,15 +61,13 @@ export function createSaving({ outbox, view, store, files, memberId, newId, now,
     const refused = parked(record.id, 'create', 'update');
     if (refused) {
       const isLast = unsent(record.id).at(-1) === refused;
-      await outbox.retry(refused.slot, stamped('update', resource, body, refused.body.at ?? toIso(now())));
+      const correction = stamped('update', resource, body, refused.body.at ?? toIso(now()));
+      await outbox.retry(refused.slot, guarded(correction, refused.baseVersion));
+      // Otherwise the edits that waited behind it would overwrite the correction, so it follows them too.
       if (isLast) return;
     }
     if (Object.keys(body).length === 0) return;
-    const guarded = record.version && Object.values(body).some(Array.isArray);
-    const baseVersion = record.version;
-    await add('update', resource, record.id, guarded ? { ...body, version: baseVersion } : body, {
-      baseVersion,
-    });
+    await add('update', resource, record.id, guarded(body, record.version), { baseVersion: record.version });
   }
 
   const save = (task, result = () => {}) =>
