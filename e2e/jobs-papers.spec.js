@@ -63,7 +63,7 @@ test('offline, a bilty is saved and previewed, issued once the signal is back, a
   await fill(page, { "Driver's phone": '9123456789' });
   expect((await printedOn(page, 'Preview')).text).toContain('91234 56789');
   await expect(button(page, 'Share')).toBeDisabled();
-  await seen(page, 'A bilty needs a connection to get its number.');
+  await seen(page, 'This bilty needs a connection to get its number.');
   await expectAccessible(page);
 
   await context.setOffline(false);

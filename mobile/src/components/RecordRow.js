@@ -131,7 +131,7 @@ export const openRecord = (navigation, resource, record) =>
   navigation.navigate(KINDS[resource].route, { id: record.id });
 
 /** A list card led by the customer, or with `linked` a bare row led by the document, for a `<Card rows>`. */
-export const RecordRow = memo(function RecordRow({ resource, record, linked }) {
+export const RecordRow = memo(function RecordRow({ resource, record, linked, onPress }) {
   const navigation = useNavigation();
   const now = useNow();
   const { icon, tone, describe } = KINDS[resource];
@@ -145,7 +145,7 @@ export const RecordRow = memo(function RecordRow({ resource, record, linked }) {
       tone={tone}
       title={ledByCustomer ? customerLabel(record) : name}
       subtitle={dotted(ledByCustomer && name, detail, record.pending && 'Not sent yet')}
-      onPress={() => openRecord(navigation, resource, record)}
+      onPress={onPress ?? (() => openRecord(navigation, resource, record))}
       trailing={
         badge || amount ? (
           <View style={styles.trailing}>

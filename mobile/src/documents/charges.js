@@ -3,6 +3,7 @@ import { formatMoney } from '@bilty/domain/money.js';
 import { lineAmount } from '@bilty/domain/totals.js';
 import { html } from './markup.js';
 import { joined, section, signatory, signatures, table } from './parts.js';
+import { reverseChargeNote } from './sums.js';
 
 const figure = (label) => ({ label, right: true, tight: true });
 const COLUMNS = [
@@ -17,14 +18,11 @@ const sumRow = ([label, paise], kind) =>
     <td>${formatMoney(paise)}</td>
   </tr>`;
 
-const reverseChargeNote = ({ taxPct }) =>
-  `No GST is charged here. The customer pays GST at ${taxPct}% directly to the government.`;
-
 /**
  * What a quotation and an invoice share: lines, sums, words, payment details, terms and signature.
- * `taxes` come before the total and `afterTotal` below it, each a list of `[label, paise]`.
+ * `beforeTotal` and `afterTotal` are the rows around the total, each a list of `[label, paise]`.
  */
-export function charges(document, business, { taxes, afterTotal = [] }) {
+export function charges(document, business, { beforeTotal, afterTotal = [] }) {
   const rows = document.items.map((item, index) => [
     index + 1,
     item.desc,
@@ -32,15 +30,6 @@ export function charges(document, business, { taxes, afterTotal = [] }) {
     formatMoney(item.rate),
     formatMoney(lineAmount(item)),
   ]);
-  const discounted = [
-    ['Discount', -document.discount],
-    ['Taxable value', document.taxable],
-  ];
-  const beforeTotal = [
-    ['Subtotal', document.subtotal],
-    ...(document.discount > 0 ? discounted : []),
-    ...(document.taxPct > 0 && !document.reverseCharge ? taxes : []),
-  ];
   return html`
     ${table({ columns: COLUMNS, rows })}
     <div class="across whole">

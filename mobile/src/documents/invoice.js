@@ -1,4 +1,3 @@
-import { localTaxName } from '@bilty/domain/states.js';
 import { routeLabel } from '../components/words.js';
 import { charges } from './charges.js';
 import { printedPage } from './page.js';
@@ -13,16 +12,7 @@ import {
   printedWeight,
   section,
 } from './parts.js';
-
-function taxRows(invoice, business) {
-  const { taxPct, placeOfSupply } = invoice;
-  if (placeOfSupply && placeOfSupply !== business.stateCode) return [[`IGST ${taxPct}%`, invoice.igst]];
-  return [
-    [`CGST ${taxPct / 2}%`, invoice.cgst],
-    [`${localTaxName(business.stateCode)} ${taxPct / 2}%`, invoice.sgst],
-    ...(invoice.roundOff ? [['Round-off', invoice.roundOff]] : []),
-  ];
-}
+import { invoiceSums } from './sums.js';
 
 const paymentRows = ({ paid, balance }) =>
   paid > 0
@@ -58,6 +48,9 @@ export const invoicePage = (invoice, { business, customer, move, bilties, logo }
         ['Reverse charge', invoice.reverseCharge ? 'Yes' : 'No'],
         ...bilties.flatMap(biltyFacts),
       ]),
-      charges(invoice, business, { taxes: taxRows(invoice, business), afterTotal: paymentRows(invoice) }),
+      charges(invoice, business, {
+        beforeTotal: invoiceSums(invoice, business),
+        afterTotal: paymentRows(invoice),
+      }),
     ],
   });

@@ -1,6 +1,7 @@
 import { charges } from './charges.js';
 import { printedPage } from './page.js';
 import { customerParty, draftMark, facts, joined, moveParty, parties, printedDay } from './parts.js';
+import { quotationSums } from './sums.js';
 
 /** A quotation's page. The second argument is its `frozen` facts, with the `logo` as a data URI. */
 export const quotationPage = (quotation, { business, customer, move, logo }) =>
@@ -18,6 +19,6 @@ export const quotationPage = (quotation, { business, customer, move, logo }) =>
         ['Move date', printedDay(move.moveDate)],
         ['Goods', joined([move.goodsType, move.hasVehicle && 'Vehicle'], ' + '), { wide: true }],
       ]),
-      charges(quotation, business, { taxes: [[`GST ${quotation.taxPct}%`, quotation.tax]] }),
+      charges(quotation, business, { beforeTotal: quotationSums(quotation) }),
     ],
   });

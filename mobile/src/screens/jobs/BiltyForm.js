@@ -2,7 +2,6 @@ import { biltyFromJob } from '@bilty/domain/job-documents.js';
 import { biltyIssueProblem, bilty as schemas } from '@bilty/domain/schemas/jobs.js';
 import { PAY_BASES } from '@bilty/domain/statuses.js';
 import {
-  Button,
   Card,
   ChipsField,
   CityField,
@@ -12,39 +11,30 @@ import {
   MoneyField,
   Notice,
   NumberField,
-  OnlineButton,
   PhoneField,
   Screen,
   TextField,
 } from '../../components';
+import { DraftFooter } from '../../components/DraftFooter';
 import { shareDocument } from '../../documents';
 import { useAction } from '../../hooks';
-import { issueDocument } from '../../services/online';
+import { usePaperForm } from '../../hooks/usePaperForm';
 import { IssuedBilty } from './IssuedBilty';
 import { JobPaper } from './JobPaper';
-import { PreviewButton } from './PdfButtons';
-import { usePaperForm } from './usePaperForm';
 
 function DraftBilty({ job, record, customer, enquiry }) {
-  const { form, save, saveAndLeave, deleteRow } = usePaperForm({
+  const paper = usePaperForm({
     resource: 'bilties',
     schema: schemas.patch,
-    job,
+    parent: { jobId: job.id },
     record,
     blank: biltyFromJob(job, { gstin: customer?.gstin, goodsType: enquiry?.goodsType }),
   });
 
   const [share, sharing] = useAction(
     async () => {
-      const draft = await save();
-      if (!draft) return;
-      const missing = biltyIssueProblem(draft);
-      if (missing) form.showErrors(missing);
-      else
-        await shareDocument(
-          'bilties',
-          await issueDocument('bilty', { id: draft.id, version: draft.version }),
-        );
+      const bilty = await paper.issue(biltyIssueProblem);
+      if (bilty) await shareDocument('bilties', bilty);
     },
     { failed: 'The bilty was not shared' },
   );
@@ -53,22 +43,10 @@ function DraftBilty({ job, record, customer, enquiry }) {
     <Screen
       title="Bilty"
       subtitle={dotted(customerLabel(job), 'Draft')}
-      menu={[deleteRow]}
-      form={form}
+      menu={[paper.deleteRow]}
+      form={paper.form}
       footer={
-        <>
-          <Columns>
-            <Button small variant="secondary" title="Save draft" disabled={sharing} onPress={saveAndLeave} />
-            <PreviewButton small resource="bilties" recordToPrint={save} disabled={sharing} />
-          </Columns>
-          <OnlineButton
-            title="Share"
-            icon="share-social-outline"
-            offline="A bilty needs a connection to get its number."
-            busy={sharing}
-            onPress={share}
-          />
-        </>
+        <DraftFooter paper={paper} title="Share" icon="share-social-outline" busy={sharing} onPress={share} />
       }
     >
       <Notice tone="blue">Sharing numbers the bilty and locks it.</Notice>

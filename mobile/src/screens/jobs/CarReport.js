@@ -17,15 +17,15 @@ import {
   TextField,
   Toggle,
 } from '../../components';
+import { ShareButton } from '../../components/PdfButtons';
 import { currentPlace } from '../../device/location';
 import { useAction } from '../../hooks';
+import { usePaperForm } from '../../hooks/usePaperForm';
 import { queueMedia, updateRecord } from '../../services/changes';
 import { PhotosCard } from './CarPhotos';
 import { JobPaper } from './JobPaper';
-import { ShareButton } from './PdfButtons';
 import { SignatureSheet } from './SignatureSheet';
 import { SignedCarReport } from './SignedCarReport';
-import { usePaperForm } from './usePaperForm';
 
 const withChecklist = (report) => ({ ...report, damages: damageChecklist(report.damages) });
 
@@ -78,7 +78,7 @@ function OpenReport({ job, record }) {
   const { form, save, saveAndLeave, deleteRow } = usePaperForm({
     resource: 'carReports',
     schema: schemas.patch,
-    job,
+    parent: { jobId: job.id },
     record,
     blank: withChecklist({ damages: [], photoKeys: [], signedBy: job.customerName }),
     valuesOf: withChecklist,

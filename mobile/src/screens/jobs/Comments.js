@@ -1,10 +1,10 @@
 import { formatWhen } from '@bilty/domain/days.js';
 import { comment as schema } from '@bilty/domain/schemas/jobs.js';
 import { Button, Card, dotted, Form, FormFailure, Section, Stack, Text, TextField } from '../../components';
+import { ListsState } from '../../components/ListsState';
 import { useSchemaForm } from '../../hooks';
 import { createRecord } from '../../services/changes';
 import { useList, useMembers, useNow } from '../../services/reads';
-import { ListsState } from './ListsState';
 
 const TEXT_ONLY = schema.pick({ text: true });
 const BLANK = { text: '' };

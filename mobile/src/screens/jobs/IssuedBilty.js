@@ -3,8 +3,8 @@ import { formatMoneyBrief } from '@bilty/domain/money.js';
 import { formatPhone } from '@bilty/domain/phone.js';
 import { PAY_BASES } from '@bilty/domain/statuses.js';
 import { Card, dotted, Facts, routeLabel } from '../../components';
+import { LockedPaper } from '../../components/LockedPaper';
 import { ifGiven, printedWeight } from '../../documents/parts';
-import { LockedPaper } from './LockedPaper';
 
 export function IssuedBilty({ bilty }) {
   return (

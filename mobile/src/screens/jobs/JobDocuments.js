@@ -1,9 +1,9 @@
 import { UNPAID_STATUSES } from '@bilty/domain/statuses.js';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Card, Inline, RecordRow, Section } from '../../components';
+import { ListsState } from '../../components/ListsState';
 import { useList } from '../../services/reads';
 import styles from '../../styles/JobDocumentsStyles';
-import { ListsState } from './ListsState';
 
 export function JobDocuments({ job }) {
   const navigation = useNavigation();

@@ -17,10 +17,10 @@ import {
   Screen,
   Section,
 } from '../../components';
+import { ShareButton } from '../../components/PdfButtons';
+import { usePaperForm } from '../../hooks/usePaperForm';
 import { JobPaper } from './JobPaper';
 import { AddItemSheet, EditItemSheet } from './PackedItemSheet';
-import { ShareButton } from './PdfButtons';
-import { usePaperForm } from './usePaperForm';
 
 function Items({ items, onOpen }) {
   const { boxes, pieces } = packedCounts(items);
@@ -46,7 +46,7 @@ function Slip({ job, record, enquiry }) {
   const { form, save, saveAndLeave, deleteRow } = usePaperForm({
     resource: 'packingSlips',
     schema: schemas.patch,
-    job,
+    parent: { jobId: job.id },
     record,
     blank: { items: surveyed },
   });

@@ -2,10 +2,10 @@ import { formatWhen } from '@bilty/domain/days.js';
 import { formatOdometer, formatStamp } from '@bilty/domain/job-documents.js';
 import { DAMAGE_KINDS, FUEL_LEVELS } from '@bilty/domain/statuses.js';
 import { Card, Facts, Pill, Row } from '../../components';
+import { LockedPaper } from '../../components/LockedPaper';
 import { useNow } from '../../services/reads';
 import styles from '../../styles/SignatureSheetStyles';
 import { PhotoGrid } from './CarPhotos';
-import { LockedPaper } from './LockedPaper';
 import { StoredPicture } from './StoredPicture';
 
 export function SignedCarReport({ report }) {

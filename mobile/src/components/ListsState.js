@@ -1,4 +1,6 @@
-import { Button, Notice, Text } from '../../components';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Text } from './Text';
 
 /** Under lists that sit inside a page: what is still loading, failed, empty or yet to be shown. */
 export function ListsState({ lists, noun, empty }) {

@@ -1,23 +1,37 @@
 import { RESOURCES } from '@bilty/domain/resources.js';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { confirm, toast } from '../../components';
-import { useAction, useSchemaForm } from '../../hooks';
-import { createRecord, newId, removeRecord, updateRecord } from '../../services/changes';
+import { confirm } from '../components/Dialog';
+import { toast } from '../components/Toast';
+import { createRecord, newId, removeRecord, updateRecord } from '../services/changes';
+import { issueDocument } from '../services/online';
+import { useAction } from './useAction';
+import { useSchemaForm } from './useSchemaForm';
 
 /**
- * The form of a job's bilty, packing slip or car report. `blank` fills a new one, and `valuesOf` turns
- * a saved one into the form's values. `save()` resolves to the record, or to null when the form says why not.
+ * The form of a document that belongs to `parent`: `{jobId}` or `{enquiryId}`. `blank` fills a new one,
+ * `origin` is the id of what it was copied from, and `valuesOf` turns a saved one into the form's values.
+ * `save()` resolves to the record, or to null when the form says why not.
  */
-export function usePaperForm({ resource, schema, job, record, blank, valuesOf = (saved) => saved }) {
+export function usePaperForm({
+  resource,
+  schema,
+  check,
+  parent,
+  origin,
+  record,
+  blank,
+  valuesOf = (saved) => saved,
+}) {
   const navigation = useNavigation();
   const { noun } = RESOURCES[resource];
   const [id] = useState(() => record?.id ?? newId());
   const opened = useRef(record);
   const form = useSchemaForm({
     schema,
+    check,
     defaults: record ? valuesOf(record) : blank,
-    draftKey: `${resource}:${record?.id ?? job.id}`,
+    draftKey: `${resource}:${record?.id ?? origin ?? parent.jobId ?? parent.enquiryId}`,
   });
 
   // The phone's copy opens first; a colleague's later edit replaces it unless something was typed.
@@ -36,7 +50,7 @@ export function usePaperForm({ resource, schema, job, record, blank, valuesOf = 
     await form.submit(async (values, changed) => {
       saved = await (opened.current
         ? updateRecord(resource, opened.current, changed)
-        : createRecord(resource, { ...values, id, jobId: job.id }));
+        : createRecord(resource, { ...values, id, ...parent }));
       opened.current = saved;
     })();
     if (saved) navigation.setParams({ id });
@@ -47,6 +61,16 @@ export function usePaperForm({ resource, schema, job, record, blank, valuesOf = 
     if (!(await save())) return;
     toast.success('Saved');
     navigation.goBack();
+  }
+
+  /** Saves and issues. Resolves to null when `problemOf(draft)` names fields or `agreed(draft)` says no. */
+  async function issue(problemOf, agreed = () => true) {
+    const draft = await save();
+    if (!draft) return null;
+    const problem = problemOf(draft);
+    if (problem) form.showErrors(problem);
+    if (problem || !(await agreed(draft))) return null;
+    return issueDocument(noun, { id, version: draft.version });
   }
 
   const [remove] = useAction(async () => {
@@ -68,5 +92,5 @@ export function usePaperForm({ resource, schema, job, record, blank, valuesOf = 
     title: `Delete ${noun}`,
     onPress: remove,
   };
-  return { form, save, saveAndLeave, deleteRow };
+  return { resource, id, form, save, saveAndLeave, issue, deleteRow };
 }

@@ -1,6 +1,6 @@
-import { Button } from '../../components';
-import { previewDocument, shareDocument } from '../../documents';
-import { useAction } from '../../hooks';
+import { previewDocument, shareDocument } from '../documents';
+import { useAction } from '../hooks/useAction';
+import { Button } from './Button';
 
 /** `recordToPrint` gives the record, saving it first if need be, or null when there is none to print. */
 function PdfButton({ output, resource, recordToPrint, ...button }) {

@@ -1,0 +1,22 @@
+import { RESOURCES } from '@bilty/domain/resources.js';
+import { Button, OnlineButton } from './Button';
+import { Columns } from './Layout';
+import { PreviewButton } from './PdfButtons';
+
+/** Save draft and Preview for a `usePaperForm`, above the button that issues it; `children` sit beside that. */
+export function DraftFooter({ paper, children, ...issuing }) {
+  const { resource, save, saveAndLeave } = paper;
+  const { noun } = RESOURCES[resource];
+  return (
+    <>
+      <Columns>
+        <Button small variant="secondary" title="Save draft" disabled={issuing.busy} onPress={saveAndLeave} />
+        <PreviewButton small resource={resource} recordToPrint={save} disabled={issuing.busy} />
+      </Columns>
+      <Columns>
+        {children}
+        <OnlineButton offline={`This ${noun} needs a connection to get its number.`} {...issuing} />
+      </Columns>
+    </>
+  );
+}
