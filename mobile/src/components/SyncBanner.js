@@ -13,10 +13,10 @@ import { counted } from './words';
 
 const SLOW_SEND_MS = 2500;
 
-function Banner({ tone, message, children }) {
+function Banner({ tone, message, opens = 'PendingChanges', children }) {
   const navigation = useNavigation();
   return (
-    <Touch onPress={() => navigation.navigate('PendingChanges')} style={styles.target}>
+    <Touch onPress={() => navigation.navigate(opens)} style={styles.target}>
       <View aria-live="polite" style={[styles.banner, { backgroundColor: tones[tone].tint }]}>
         <Text variant="label" tone={tone} center>
           {message}
@@ -47,12 +47,15 @@ function SlowSend({ count }) {
 }
 
 export function SyncBanner() {
-  const { status } = useSession();
+  const { status, business, isOwner } = useSession();
   const route = useRoute();
   const { online, pendingCount, parkedCount, syncedAt } = useSync();
   if (status !== 'ready' || route.name === 'PendingChanges') return null;
   return (
     <>
+      {isOwner && business.numbersConfirmed === false && route.name !== 'BusinessProfile' && (
+        <Banner tone="amber" message="Confirm your next document numbers" opens="BusinessProfile" />
+      )}
       {parkedCount > 0 && (
         <Banner tone="red" message={`${counted(parkedCount, 'change needs', 'changes need')} attention`} />
       )}

@@ -20,7 +20,7 @@ function ExportCard() {
     { failed: 'The export did not finish' },
   );
   return (
-    <Card title="First, keep a copy">
+    <Card title="Keep a copy first">
       <Text>
         GST records must be kept for six years. The export is one zip with every table as CSV, and all photos
         and signatures.
@@ -59,7 +59,7 @@ function DeleteBusiness() {
       <DeletionNotice />
       <ExportCard />
       {!request && (
-        <Card title="Then delete the business">
+        <Card title="Delete everything">
           <Text>
             This erases every customer, enquiry, job, document, photo and staff profile of {business.name}.
             You can cancel for 7 days, and work goes on as usual until then.

@@ -1,0 +1,219 @@
+import { TINY_PNG } from '../backend/testing/client.js';
+import { addEnquiry, issueInvoice } from '../backend/testing/work.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+
+const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+const answer = (page, name) => press(page.getByRole('dialog'), name);
+const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+async function openFromMore(page, name) {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+test('a new account is led through Business setup to an empty dashboard', async ({
+  page,
+  signIn,
+  server,
+  clock,
+}) => {
+  await signIn('9000000555');
+  await expect(heading(page, 'Business setup')).toBeVisible();
+  await press(page, 'Save and start');
+  await expect(page.getByText('Enter the business name')).toBeVisible();
+  await expect(page.getByLabel('Business name')).toBeFocused();
+  await expectAccessible(page);
+
+  await page.getByLabel('Business name').fill('Konkan Carriers');
+  await page.getByLabel('GSTIN').fill('27aapfu0939f1zo');
+  await expect(page.getByText('check for a typing slip')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'State: Maharashtra' })).toBeVisible();
+  await expect(page.getByLabel('Default tax rate')).toHaveValue('18');
+  await page.getByLabel('Address').fill('4 Dock Road, Ratnagiri');
+  await page.getByLabel('Business phone').fill('02352 220011');
+  await page.getByLabel('Bilty prefix').fill('lr');
+  const chooser = page.waitForEvent('filechooser');
+  await press(page, 'Add logo');
+  await (await chooser).setFiles({ name: 'logo.png', mimeType: 'image/png', buffer: TINY_PNG });
+  await expect(page.getByRole('button', { name: 'Change logo' })).toBeVisible();
+  await press(page, 'Save and start');
+
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  await expect(heading(page, 'Konkan Carriers')).toBeVisible();
+  await clock.advance(31_000);
+  const api = await server.signIn('9000000555');
+  await expect
+    .poll(() => api.get('/business'))
+    .toMatchObject({
+      gstin: '27AAPFU0939F1ZO',
+      stateCode: '27',
+      defaultTaxPct: 18,
+      prefixes: { bl: 'LR', inv: 'INV' },
+      logoKey: expect.any(String),
+    });
+  expect((await api.get('/dashboard')).openEnquiries).toBe(0);
+});
+
+test('signing in explains a lost server and a wrong code, and resends after 30 seconds', async ({
+  page,
+  server,
+  clock,
+}) => {
+  await page.goto('/app/');
+  await expect(page.getByText('no per-user fee')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('Mobile number or e-mail').fill('+91 90000 00556');
+  await server.stop();
+  await press(page, 'Send code');
+  await expect(page.getByText('Cannot reach the server')).toBeVisible();
+  await server.start();
+  await press(page, 'Send code');
+
+  const code = page.getByLabel('Six-digit code');
+  await expect(page.getByText(/Resend code in \d+ s/)).toBeVisible();
+  await code.fill(server.codes.get('9000000556') === '000000' ? '111111' : '000000');
+  await press(page, 'Sign in');
+  await expect(page.getByText('That code is not right')).toBeVisible();
+
+  await clock.advance(31_000);
+  await press(page, 'Resend code');
+  await expect(page.getByText('A new code is on its way')).toBeVisible();
+  await code.fill(server.codes.get('9000000556'));
+  await press(page, 'Sign in');
+  await expect(heading(page, 'Business setup')).toBeVisible();
+});
+
+test('sign-in offers only the channel that the server has, and checks a new server address', async ({
+  page,
+  server,
+}) => {
+  server.channels.phone = false;
+  await page.goto('/app/');
+  await page.getByLabel('E-mail', { exact: true }).fill('9000000557');
+  await press(page, 'Send code');
+  await expect(page.getByText('Enter an e-mail like')).toBeVisible();
+
+  await press(page, 'Change server');
+  await page.getByLabel('Server address').fill('my server');
+  await press(page, 'Save');
+  await expect(page.getByText('Enter an address like')).toBeVisible();
+});
+
+test('an owner invites staff, who accept in place of setup and are later deactivated', async ({
+  page,
+  signIn,
+  newPhone,
+  owner,
+}) => {
+  await signIn(owner);
+  await openFromMore(page, /^Staff/);
+  for (const [name, identity] of [
+    ['Sunita Rane', '9000000558'],
+    ['Wrong Person', 'wrong@example.com'],
+  ]) {
+    await press(page, 'Invite staff');
+    await page.getByLabel('Name', { exact: true }).fill(name);
+    await page.getByLabel('Mobile number or e-mail').fill(identity);
+    await answer(page, 'Invite');
+    await expect(page.getByText(name)).toBeVisible();
+  }
+  await press(page, 'Withdraw the invite to Wrong Person');
+  await answer(page, 'Withdraw');
+  await expect(page.getByText('Wrong Person')).toHaveCount(0);
+
+  const theirs = await newPhone('9000000558');
+  await press(theirs, 'Accept invite');
+  await theirs.getByRole('tab', { name: 'More' }).click();
+  await expect(theirs.getByText('Staff · 90000 00558')).toBeVisible();
+  await expect(theirs.getByText('Invite and manage')).toHaveCount(0);
+
+  const sunita = (await owner.get('/members')).items.find(({ name }) => name === 'Sunita Rane');
+  const enquiry = await addEnquiry(owner, { assigneeId: sunita.id });
+  await page.getByRole('button', { name: /^Sunita Rane/ }).click();
+  await answer(page, 'Deactivate');
+  await expect(page.getByRole('button', { name: 'Hand open work to: Asha Owner' })).toBeVisible();
+  await expectAccessible(page);
+  await answer(page, 'Deactivate');
+  await expect(page.getByText('Inactive')).toBeVisible();
+  expect((await owner.get(`/enquiries/${enquiry.id}`)).assigneeId).toBe(owner.member.id);
+  await expect(theirs.getByRole('button', { name: 'Send code' })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Sunita Rane/ }).click();
+  await answer(page, 'Reactivate');
+  await expect(heading(page, 'Reactivate Sunita Rane?')).toBeVisible();
+  await answer(page, 'Reactivate');
+  await expect(page.getByText('Inactive')).toHaveCount(0);
+});
+
+test('the profile saves only what was changed, and next numbers only rise', async ({
+  page,
+  signIn,
+  owner,
+}) => {
+  await issueInvoice(owner);
+  await signIn(owner);
+  await openFromMore(page, 'Business profile');
+  await press(page, 'Raise a number');
+  await page.getByLabel('Next invoice').fill('1');
+  await press(page, 'Confirm numbers');
+  await expect(page.getByText('can only rise')).toBeVisible();
+  await page.getByLabel('Next invoice').fill('451');
+  await press(page, 'Confirm numbers');
+  await expect(page.getByText('INV-2027-0451')).toBeVisible();
+
+  await page.getByLabel('UPI id').fill('sahyadri@okbank');
+  await owner.patch('/business', { terms: 'Half in advance' });
+  await expectAccessible(page);
+  await press(page, 'Save profile');
+  await expect
+    .poll(() => owner.get('/business'))
+    .toMatchObject({ upiId: 'sahyadri@okbank', terms: 'Half in advance' });
+});
+
+test('an owner exports everything, asks for deletion and cancels it', async ({ page, signIn, owner }) => {
+  await signIn(owner);
+  await openFromMore(page, 'Delete my data');
+  await expect(page.getByText('GST records must be kept for six years')).toBeVisible();
+  const download = page.waitForEvent('download');
+  await press(page, 'Download everything');
+  expect((await download).suggestedFilename()).toBe('bilty-export-2027-01-06.zip');
+
+  await press(page, 'Delete the business');
+  await answer(page, 'Delete');
+  await expect(page.getByRole('alert')).toContainText('deleted for good on 13 Jan 2027');
+  await press(page, 'Cancel deletion');
+  await expect(page.getByRole('button', { name: 'Delete the business' })).toBeVisible();
+  expect((await owner.get('/deletion-requests')).items).toEqual([]);
+});
+
+test('a staff member changes their name, then deletes their profile', async ({
+  page,
+  signIn,
+  owner,
+  staff,
+}) => {
+  await signIn(staff);
+  await openFromMore(page, 'Imran Staff');
+  await page.getByLabel('Name', { exact: true }).fill('Imran Shaikh');
+  await press(page, 'Save name');
+  await expect(page.getByText('Imran Shaikh')).toBeVisible();
+
+  await press(page, 'Delete my data');
+  await press(page, 'Delete my profile');
+  await answer(page, 'Delete');
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  expect((await owner.get(`/members/${staff.member.id}`)).name).toBe('Former staff');
+});
+
+test('signing out says when changes have not been sent', async ({ page, signIn, owner, server }) => {
+  await signIn(owner);
+  await openFromMore(page, 'Business profile');
+  await server.stop();
+  await page.getByLabel('Terms').fill('Pay on delivery');
+  await press(page, 'Save profile');
+  await expect(page.getByRole('button', { name: 'Offline – 1 change pending' })).toBeVisible();
+  await press(page, 'Sign out');
+  await expect(page.getByText('1 change has not reached the server')).toBeVisible();
+  await answer(page, 'Sign out');
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+});
