@@ -1,8 +1,14 @@
+import { dayOf } from './days.js';
+
 /**
  * A filter is data, so that the phone and the database apply the same one.
  * A condition is `[field, operator, value]`, or `{any: [conditions, …]}` for alternatives, each of
  * which is a list. A list holds when all its conditions do. Nulls behave as they do in SQL.
  */
+
+/** These compare the IST days of two instant fields; the condition's value names the second field. */
+export const DAY_OPERATORS = { 'by the day of': '<=', 'after the day of': '>' };
+
 const TESTS = {
   '=': (left, right) => left === right,
   '!=': (left, right) => left !== right,
@@ -21,7 +27,9 @@ function holds(record, condition) {
   const actual = record[field] ?? null;
   if (operator === 'is') return actual === null;
   if (operator === 'is not') return actual !== null;
-  return actual !== null && TESTS[operator](actual, value);
+  if (actual === null) return false;
+  const onDays = DAY_OPERATORS[operator];
+  return onDays ? TESTS[onDays](dayOf(actual), dayOf(record[value])) : TESTS[operator](actual, value);
 }
 
 export const matches = (record, conditions) => conditions.every((condition) => holds(record, condition));

@@ -18,6 +18,16 @@ export const byId = (field) => filter(f.id, (id) => [[field, '=', id]]);
 export const byText = (field) =>
   filter(f.requiredText(200, 'Give a value'), (text) => [text === NONE ? isNull(field) : [field, '=', text]]);
 
+export const byNumber = (field) =>
+  filter(z.string().regex(/^\d{1,9}(\.\d{1,3})?$/, 'Give a number'), (text) => [[field, '=', Number(text)]]);
+
+/** Document numbers of one prefix and year, such as `INV-2027`. A full stop sorts just after a hyphen. */
+export const bySeries = (field) =>
+  filter(f.requiredText(20, 'Give a series'), (series) => [
+    [field, '>', `${series}-`],
+    [field, '<', `${series}.`],
+  ]);
+
 export const byPhone = (...fields) =>
   filter(f.phone, (phone) => [anyOf(...fields.map((field) => [[field, '=', phone]]))]);
 

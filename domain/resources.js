@@ -1,5 +1,16 @@
 import { anyOf, isNull, notNull } from './conditions.js';
-import { byChoice, byId, byMeaning, byPhone, byText, dayRange, instantRange, when } from './filters.js';
+import {
+  byChoice,
+  byId,
+  byMeaning,
+  byNumber,
+  byPhone,
+  bySeries,
+  byText,
+  dayRange,
+  instantRange,
+  when,
+} from './filters.js';
 import { searchConditions } from './search.js';
 import * as statuses from './statuses.js';
 
@@ -21,6 +32,15 @@ function quotationIs(status, today) {
     ];
   return [['status', '=', status]];
 }
+
+/** An item dropped by the end of its day was never due; one that is still open is missed once its day is over. */
+const TIMINGS = {
+  on_time: () => [
+    ['dropped', '=', false],
+    ['doneAt', 'by the day of', 'at'],
+  ],
+  missed: (today) => [anyOf([['doneAt', 'after the day of', 'at']], [isNull('doneAt'), ['day', '<', today]])],
+};
 
 /**
  * Every listed resource: its name for people, its path, its order (ties go by id, the same way),
@@ -73,6 +93,7 @@ export const RESOURCES = {
       type: byChoice('type', statuses.SCHEDULE_TYPES),
       done: when((yes) => [['done', '=', yes]]),
       dropped: when((yes) => [['dropped', '=', yes]]),
+      timing: byMeaning(TIMINGS, (timing, today) => TIMINGS[timing](today)),
       ...instantRange('at'),
     },
   },
@@ -133,10 +154,14 @@ export const RESOURCES = {
     noun: 'invoice',
     path: '/invoices',
     order: newestFirst,
-    sums: ['total', 'balance'],
+    sums: ['total', 'balance', 'paid', 'taxable', 'cgst', 'sgst', 'igst'],
     filters: {
       ...ofJob,
       status: byChoice('status', statuses.INVOICE_STATUSES),
+      b2b: when((yes) => [(yes ? notNull : isNull)('customerGstin')]),
+      reverseCharge: when((yes) => [['reverseCharge', '=', yes]]),
+      taxPct: byNumber('taxPct'),
+      series: bySeries('number'),
       ...dayRange('issuedDay'),
       ...dayRange('dueDate', 'dueFrom', 'dueTo'),
     },

@@ -1,13 +1,20 @@
 import { sql } from 'kysely';
+import { DAY_OPERATORS } from '#domain/conditions.js';
+import { DAY, startOfDay } from '#domain/days.js';
 import { encodeValue } from './columns.js';
 
 const likePattern = (text) => `%${text.replace(/[!%_]/g, '!$&')}%`;
+
+const dayNumber = (column) =>
+  sql`(${sql.ref(column)} + ${sql.lit(-startOfDay('1970-01-01'))}) / ${sql.lit(DAY)}`;
 
 function toExpression(eb, condition, prefix) {
   if (condition.any) return eb.or(condition.any.map((conditions) => allOf(conditions, prefix)(eb)));
   const [field, operator, value] = condition;
   const column = prefix + field;
   if (operator === 'contains') return sql`${sql.ref(column)} like ${likePattern(value)} escape '!'`;
+  if (DAY_OPERATORS[operator])
+    return eb(dayNumber(column), DAY_OPERATORS[operator], dayNumber(prefix + value));
   const stored = Array.isArray(value)
     ? value.map((item) => encodeValue(field, item))
     : encodeValue(field, value);

@@ -1,0 +1,10 @@
+import { isOwner } from '../core/guard.js';
+
+/**
+ * The one place that keeps money from staff. Figures, charts and columns pass through `permitted`, and
+ * rows and totals are then rebuilt from the columns that are left.
+ */
+export const permitted = (ctx, parts) => parts.filter(({ kind }) => kind !== 'money' || isOwner(ctx));
+
+export const cellsOf = (columns, values) =>
+  Object.fromEntries(columns.flatMap(({ key }) => (key in values ? [[key, values[key]]] : [])));
