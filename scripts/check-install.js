@@ -26,12 +26,14 @@ async function takeAMoveToPaid(server) {
   return owner;
 }
 
-async function openInBrowser(server, { identity, business }) {
+async function openInBrowser(server, owner) {
   const browser = await chromium.launch(config.use.launchOptions);
   try {
     const page = await browser.newPage({ baseURL: server.url });
-    await signInThroughScreen(page, identity, server.codeFor);
-    await page.getByText(business.name).first().waitFor();
+    await signInThroughScreen(page, owner.identity, server.codeFor);
+    await page.getByRole('tab', { name: 'Customers' }).click();
+    const [customer] = (await owner.get('/customers')).items;
+    await page.getByText(customer.name).filter({ visible: true }).first().waitFor();
   } finally {
     await browser.close();
   }
