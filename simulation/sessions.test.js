@@ -94,3 +94,13 @@ test('a refused refresh signs out, wipes the records, and keeps drafts and queue
   assert.doesNotMatch(storedText(phone), /Cached Customer|Sahyadri|refreshToken/);
   assert.match(storedText(phone), /Queued Customer.*Half typed/);
 });
+
+test('a tab that has not heard of a sign-out does not store the records again', async () => {
+  const owner = await backend.newOwner();
+  await addCustomer(owner, { name: 'Cached Customer' });
+  const phone = await backend.phoneOf(owner);
+  const behind = (await phone.openTab()).state.get().account;
+  await phone.session.signOut();
+  await behind.save();
+  assert.doesNotMatch(storedText(phone), /Cached Customer/);
+});

@@ -53,7 +53,7 @@ export function createAnswers(account, disk) {
         .sort((a, b) => rank(b) - rank(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
         .slice(0, 150)
         .filter((query) => JSON.stringify(query).length <= LARGEST_STORED);
-      if (account.isOpen()) await disk.cache([[key, within(STORED_CHARACTERS, latest)]]);
+      await disk.cache(account.memberId, [[key, within(STORED_CHARACTERS, latest)]]);
     },
 
     /** Asks again for what is on screen and either out of date or unanswered. */

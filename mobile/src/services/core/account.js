@@ -22,10 +22,8 @@ export async function openAccount({ client, memberId, profile: known, onProfile,
   const { disk, lock, files, newId, now, onSaved, onPulled } = host;
   const owned = { disk, lock, files, newId, now, memberId };
   const profile = createSignal(known);
-  const { store, save: saveRecords } = await openStoredRecords(owned);
-  let open = true;
+  const { store, save } = await openStoredRecords(owned);
 
-  const save = () => saveRecords(() => open);
   const request = (config) => client.request(config, memberId);
   const call = async (config) => (await request(config)).data;
 
@@ -57,7 +55,7 @@ export async function openAccount({ client, memberId, profile: known, onProfile,
     const member = store.table('members').get(memberId) ?? profile.get().member;
     const next = { ...profile.get(), member, business: business ?? profile.get().business };
     profile.set(next);
-    if (open) await onProfile(next);
+    if (await disk.isSignedIn(memberId)) await onProfile(next);
   }
 
   const outbox = createOutbox({ ...owned, deliver, onGone });
@@ -86,10 +84,5 @@ export async function openAccount({ client, memberId, profile: known, onProfile,
     take,
     save,
     reload,
-    isOpen: () => open,
-    close() {
-      open = false;
-      return saveRecords(() => false);
-    },
   };
 }

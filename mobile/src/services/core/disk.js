@@ -31,11 +31,14 @@ export function createDisk(storage) {
   const keysUnder = async (prefix) => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
   const remove = async (keys) => keys.length > 0 && storage.multiRemove(keys);
   const removeUnder = async (prefix) => remove(await keysUnder(prefix));
+  const read = async (key) => unpack(await storage.getItem(key));
+  const isSignedIn = async (memberId) => (await read(KEYS.tokens))?.memberId === memberId;
 
   return {
     remove,
     removeUnder,
-    read: async (key) => unpack(await storage.getItem(key)),
+    read,
+    isSignedIn,
 
     /** `[rest of the key, value]` for every key that starts with `prefix`. */
     async readUnder(prefix) {
@@ -56,13 +59,21 @@ export function createDisk(storage) {
       }
     },
 
-    /** For copies of the server's data. Half a copy would mislead, so a failure drops them all. */
-    async cache(pairs) {
+    /** For a member's copies of the server's data. Half a copy would mislead, so a failure drops them all. */
+    async cache(memberId, pairs) {
+      if (!(await isSignedIn(memberId))) return;
       try {
         await storage.multiSet(pairs.map(([key, value]) => [key, pack(value)]));
       } catch {
         await removeUnder(KEYS.caches);
       }
+      // Another tab may have signed out, and wiped the caches, while these were being written.
+      if (!(await isSignedIn(memberId))) await removeUnder(KEYS.cache(memberId));
+    },
+
+    /** Clears up after a sign-out that was cut short. */
+    async removeOthersCaches(memberId) {
+      await remove((await keysUnder(KEYS.caches)).filter((key) => !key.startsWith(KEYS.cache(memberId))));
     },
   };
 }

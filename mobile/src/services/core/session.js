@@ -23,9 +23,7 @@ export function createSession({ http, storage, defaultServerUrl, ...host }) {
 
   /** Records and figures go; drafts, the queue and its files wait for their owner's return. */
   async function wipe() {
-    const { account } = state.get();
     show(nobody('signedOut'));
-    await account?.close();
     await disk.removeUnder(KEYS.caches);
     await disk.remove([KEYS.profile]);
   }
@@ -38,7 +36,7 @@ export function createSession({ http, storage, defaultServerUrl, ...host }) {
     const memberId = profile.member?.id;
     const previous = state.get().account;
     if (previous && previous.memberId === memberId) return previous.reload();
-    await previous?.close();
+    await disk.removeOthersCaches(memberId);
     const onProfile = (next) => disk.keep(KEYS.profile, { userId, profile: next });
     const account = memberId
       ? await openAccount({ ...host, disk, client, memberId, profile, onProfile })
@@ -53,7 +51,6 @@ export function createSession({ http, storage, defaultServerUrl, ...host }) {
       const [tokens, stored] = await Promise.all([disk.read(KEYS.tokens), disk.read(KEYS.profile)]);
       if (tokens && stored?.userId === tokens.userId) return enter(stored.userId, stored.profile);
       if (!tokens) return wipe();
-      await state.get().account?.close();
       show(nobody('signedOut'));
     });
 

@@ -75,8 +75,11 @@ export async function openStoredRecords({ disk, lock, memberId, newId }) {
     }
     edition = newId();
     parts.push(['head', { edition, state: store.state() }]);
-    await disk.cache(parts.map(([name, value]) => [prefix + name, value]));
+    await disk.cache(
+      memberId,
+      parts.map(([name, value]) => [prefix + name, value]),
+    );
   }
 
-  return { store, save: (isOpen) => lock(prefix, () => isOpen() && write()) };
+  return { store, save: () => lock(prefix, write) };
 }
