@@ -34,11 +34,15 @@ export const receiptIssue = z.object({
 
 export const withReason = z.object({ reason: f.requiredText(f.LIMITS.address, 'Give the reason') });
 
+const NAME_MESSAGE = "Enter the customer's name to issue this invoice";
+
+export const invoicedName = z.object({ name: f.requiredText(f.LIMITS.name, NAME_MESSAGE) });
+
 /** What an invoice lacks before it can be issued, as `{field: message}`, or null. */
 export function invoiceIssueProblem({ customerName, placeOfSupply }) {
   if (customerName && placeOfSupply) return null;
   return {
-    ...(!customerName && { customerName: "Enter the customer's name to issue this invoice" }),
+    ...(!customerName && { customerName: NAME_MESSAGE }),
     ...(!placeOfSupply && { placeOfSupply: 'Choose the place of supply to issue this invoice' }),
   };
 }
@@ -48,3 +52,7 @@ export function receiptProblem({ amount, date }, invoice, today) {
   if (amount > invoice.balance) return { amount: OVER_BALANCE };
   return date > today ? { date: 'A receipt cannot be dated in the future' } : null;
 }
+
+/** What keeps a quotation from being sent, as `{field: message}`, or null. */
+export const quotationIssueProblem = ({ validUntil }, today) =>
+  validUntil < today ? { validUntil: 'This date has passed. Choose today or later' } : null;

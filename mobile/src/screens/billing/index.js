@@ -1,1 +1,6 @@
-export const screens = {};
+import { Billing } from './Billing';
+import { InvoiceEditor } from './InvoiceEditor';
+import { QuotationEditor } from './QuotationEditor';
+import { ReceiptForm } from './ReceiptForm';
+
+export const screens = { Billing, QuotationEditor, InvoiceEditor, ReceiptForm };
