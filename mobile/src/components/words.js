@@ -19,3 +19,6 @@ export function routeLabel({ fromCity, toCity }) {
   if (fromCity) return `From ${fromCity}`;
   return toCity ? `To ${toCity}` : null;
 }
+
+/** "3 · No lift". */
+export const accessLabel = (floor, lift) => dotted(floor, lift && 'Lift', lift === false && 'No lift');

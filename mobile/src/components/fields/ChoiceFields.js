@@ -65,10 +65,10 @@ export function MemberField({ except, ...props }) {
   return <SheetField label="Assigned to" options={options} {...props} />;
 }
 
-export function ChipsField({ name, label, hideLabel, hint, onValue, ...chips }) {
+export function ChipsField({ name, label, hideLabel, hint, warning, onValue, ...chips }) {
   const { value, onChange, error, frameRef } = useField(name, onValue);
   return (
-    <FieldFrame ref={frameRef} {...{ label, hideLabel, error, hint }}>
+    <FieldFrame ref={frameRef} {...{ label, hideLabel, error, warning, hint }}>
       <View style={styles.chips}>
         <Chips label={label} value={value} onChange={onChange} {...chips} />
       </View>

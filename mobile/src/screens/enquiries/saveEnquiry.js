@@ -1,0 +1,31 @@
+import { contactPart, customerGains, movePart, suggestedState } from '@bilty/domain/enquiry-capture.js';
+import { followUpAt } from '@bilty/domain/follow-up-times.js';
+import { createRecord, updateRecord } from '../../services/changes';
+
+/** `ids` stay the same for as long as the form is open, so saving again after a failure doubles nothing. */
+export async function saveNewEnquiry(values, known, ids) {
+  const { followUp, assigneeId, stateCode, fromCity } = values;
+  const customer =
+    known && known.id !== ids.customer
+      ? await updateRecord('customers', known, customerGains(known, values))
+      : await createRecord('customers', {
+          ...contactPart(values),
+          id: ids.customer,
+          stateCode: stateCode ?? suggestedState(fromCity),
+        });
+  await createRecord('enquiries', { ...movePart(values), id: ids.enquiry, customerId: customer.id });
+  if (!followUp) return;
+  await createRecord('scheduleItems', {
+    id: ids.followUp,
+    enquiryId: ids.enquiry,
+    type: 'followup',
+    at: followUpAt(followUp, Date.now()),
+    assigneeId,
+  });
+}
+
+export async function saveEdits({ enquiry, customer }, changed) {
+  const stateCode = customer.stateCode ?? suggestedState(changed.fromCity);
+  await updateRecord('customers', customer, { stateCode, ...contactPart(changed) });
+  await updateRecord('enquiries', enquiry, movePart(changed));
+}
