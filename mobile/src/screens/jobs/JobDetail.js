@@ -3,6 +3,7 @@ import { formatMoneyBrief } from '@bilty/domain/money.js';
 import { formatPhone } from '@bilty/domain/phone.js';
 import { JOB_STATUSES } from '@bilty/domain/statuses.js';
 import {
+  accessLabel,
   Button,
   Card,
   Columns,
@@ -51,15 +52,13 @@ function questionFor(job, status) {
   };
 }
 
-const access = (floor, lift) => dotted(floor, lift && 'Lift', lift === false && 'No lift');
-
 const shiftingFacts = (job) => [
   ['Pickup date', job.pickupDate ? formatDay(job.pickupDate) : 'Not fixed'],
   ['Pickup address', job.pickupAddress],
-  ['Pickup floor', access(job.pickupFloor, job.pickupLift)],
+  ['Pickup floor', accessLabel(job.pickupFloor, job.pickupLift)],
   ['Delivery date', job.deliveryDate ? formatDay(job.deliveryDate) : 'Not fixed'],
   ['Drop address', job.dropAddress],
-  ['Drop floor', access(job.dropFloor, job.dropLift)],
+  ['Drop floor', accessLabel(job.dropFloor, job.dropLift)],
   ['Access notes', job.floorInfo],
 ];
 

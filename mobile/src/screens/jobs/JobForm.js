@@ -3,14 +3,13 @@ import { useState } from 'react';
 import {
   Button,
   Card,
-  ChipsField,
   CityField,
-  Columns,
   customerLabel,
   CustomerField,
   DateField,
   Loaded,
   MoneyField,
+  PlaceFields,
   Screen,
   TextField,
   toast,
@@ -19,20 +18,11 @@ import { useSchemaForm } from '../../hooks';
 import { createRecord, newId, updateRecord } from '../../services/changes';
 import { useRecord } from '../../services/reads';
 
-const LIFT = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
-
 function EndCard({ title, end, city, day }) {
   return (
     <Card title={title}>
       <CityField {...city} />
-      <TextField name={`${end}Address`} label={`${title} address`} multiline />
-      <Columns>
-        <TextField name={`${end}Floor`} label={`${title} floor`} />
-        <ChipsField name={`${end}Lift`} label={`Lift at ${end}`} options={LIFT} clearable />
-      </Columns>
+      <PlaceFields end={end} />
       <DateField {...day} placeholder="Not fixed" clearable />
     </Card>
   );
