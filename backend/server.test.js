@@ -32,6 +32,7 @@ describe('The server refuses to start', () => {
 
   it('with a bad setting, which it names', async () => {
     await refusesToStart({ PORT: 'eighty' }, /The setting PORT/);
+    await refusesToStart({ TRUST_PROXY: '1' }, /The setting TRUST_PROXY/);
     await refusesToStart(
       { SMS_GATEWAY_URL: 'http://127.0.0.1/send' },
       /SMS_GATEWAY_URL.*\{to\} and \{text\}/,

@@ -4,11 +4,11 @@ import { z } from 'zod';
 
 const BUILT_APP = fileURLToPath(new URL('../../build/web', import.meta.url));
 
-/** `true`, a number of proxies, or their addresses with commas, as Fastify takes them. */
-function proxyTrust(text) {
-  if (text === 'true' || text === 'false') return text === 'true';
-  return /^\d+$/.test(text) ? Number(text) : text;
-}
+/** `true`, `false`, or the proxies' addresses with commas. Given a count of proxies, Fastify trusts none. */
+const proxyTrust = z
+  .string()
+  .regex(/\D/, "must be true or the proxies' addresses")
+  .transform((text) => (text === 'true' || text === 'false' ? text === 'true' : text));
 
 const variables = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -28,7 +28,7 @@ const variables = z.object({
     .optional(),
   MAIL_FROM: z.string().optional(),
   SMS_GATEWAY_URL: z.string().optional(),
-  TRUST_PROXY: z.string().default('false').transform(proxyTrust),
+  TRUST_PROXY: proxyTrust.default(false),
   REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(20_000),
   NODE_ENV: z.string().optional(),
 });
