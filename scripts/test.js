@@ -17,6 +17,9 @@ async function runNodeTests() {
   const postgres = !given && findPostgres() ? await startPostgres() : null;
   const url = given ?? postgres?.url;
   if (!url) announce('PostgreSQL is not installed, so the backend is tested on SQLite alone');
+  // Ctrl+C ends the tests, and this process must outlive them to stop PostgreSQL.
+  const outlive = () => {};
+  process.on('SIGINT', outlive);
   try {
     await run(process.execPath, ['--test', '--test-reporter=spec', ...nodeTests()], {
       name: 'The rules and backend tests',
@@ -24,6 +27,7 @@ async function runNodeTests() {
     });
   } finally {
     await postgres?.stop();
+    process.off('SIGINT', outlive);
   }
 }
 
