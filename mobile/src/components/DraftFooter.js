@@ -1,4 +1,6 @@
 import { RESOURCES } from '@bilty/domain/resources.js';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button, OnlineButton } from './Button';
 import { Columns } from './Layout';
 import { PreviewButton } from './PdfButtons';
@@ -7,6 +9,17 @@ import { PreviewButton } from './PdfButtons';
 export function DraftFooter({ paper, children, ...issuing }) {
   const { resource, save, saveAndLeave } = paper;
   const { noun } = RESOURCES[resource];
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  // Above the keyboard, two rows would hide the form, and a slip of the thumb would issue the document.
+  if (typing) {
+    return (
+      <Columns>
+        {children}
+        <Button variant="secondary" title="Done" onPress={Keyboard.dismiss} />
+      </Columns>
+    );
+  }
   return (
     <>
       <Columns>

@@ -46,7 +46,7 @@ const viewsOn = (today) => ({
   void: { label: 'Void', filter: { status: 'void' }, empty: 'No invoice has been voided.' },
 });
 
-const SUM_LABELS = { total: 'Billed', balance: 'Balance due', amount: 'Received' };
+const SUMS = { invoices: { total: 'Billed', balance: 'Balance due' }, receipts: { amount: 'Received' } };
 
 const ADDITIONS = {
   invoices: { title: 'Invoice', route: 'InvoiceEditor', icon: 'receipt-outline' },
@@ -57,8 +57,8 @@ function ListSums({ resource, query }) {
   const { sums } = useList(resource, { ...query, sums: true, limit: 1 });
   return (
     <Columns>
-      {RESOURCES[resource].sums.map((field) => (
-        <Figure key={field} label={SUM_LABELS[field]} value={sums ? formatMoneyBrief(sums[field]) : '–'} />
+      {Object.entries(SUMS[resource]).map(([field, label]) => (
+        <Figure key={field} label={label} value={sums ? formatMoneyBrief(sums[field]) : '–'} />
       ))}
     </Columns>
   );

@@ -17,7 +17,6 @@ import {
   confirm,
   customerLabel,
   DateField,
-  dotted,
   Notice,
   Screen,
   StateField,
@@ -101,8 +100,8 @@ export function DraftInvoice({ record, job, customer, agreed }) {
   const start = agreed && { title: `Copy ${SOURCES[agreed.source]}`, icon: 'copy-outline', ...agreed };
   return (
     <Screen
-      title="Invoice"
-      subtitle={dotted(customerLabel(job), 'Draft')}
+      title="Draft invoice"
+      subtitle={customerLabel(job)}
       menu={[paper.deleteRow]}
       form={paper.form}
       footer={

@@ -8,10 +8,9 @@ import {
 } from '@bilty/domain/charges.js';
 import { addDays, dayOf } from '@bilty/domain/days.js';
 import { QUOTATION_VALID_DAYS } from '@bilty/domain/defaults.js';
-import { formatMoneyBrief } from '@bilty/domain/money.js';
 import { quotationIssueProblem, quotation as schemas } from '@bilty/domain/schemas/billing.js';
 import { useWindowDimensions, View } from 'react-native';
-import { Card, customerLabel, DateField, dotted, Notice, Screen, Stack, TextField } from '../../components';
+import { Card, customerLabel, DateField, Notice, Screen, Stack, TextField } from '../../components';
 import { DraftFooter } from '../../components/DraftFooter';
 import { usePriceGuide } from '../../components/PriceGuide';
 import { sizes } from '../../constants/theme';
@@ -40,7 +39,7 @@ function useLastLikeIt(enquiry) {
   if (!record) return null;
   // The discount and the tax were that customer's own, so only the lines carry over.
   return {
-    title: `Copy the last one like it (${formatMoneyBrief(record.subtotal)})`,
+    title: 'Copy the last one like it',
     icon: 'copy-outline',
     charges: { items: record.items },
   };
@@ -76,8 +75,8 @@ export function DraftQuotation({ record, original, enquiry }) {
 
   return (
     <Screen
-      title="Quotation"
-      subtitle={dotted(customerLabel(enquiry), 'Draft')}
+      title="Draft quotation"
+      subtitle={customerLabel(enquiry)}
       menu={[paper.deleteRow]}
       form={paper.form}
       footer={

@@ -13,7 +13,6 @@ import {
   MoneyField,
   NumberField,
   Row,
-  Stack,
   SwitchField,
   Text,
 } from '../../components';
@@ -74,7 +73,7 @@ export function IssuedCharges({ resource, document }) {
   const { business } = useSession();
   return (
     <Card title="Charges">
-      <Stack gap="xs">
+      <View>
         {document.items.map((line, index) => (
           <Row
             key={index}
@@ -83,7 +82,7 @@ export function IssuedCharges({ resource, document }) {
             trailing={<Text>{formatMoney(lineAmount(line))}</Text>}
           />
         ))}
-      </Stack>
+      </View>
       <Sums resource={resource} document={document} business={document.frozen?.business ?? business} />
       {document.notes ? <Text variant="caption">{document.notes}</Text> : null}
     </Card>
