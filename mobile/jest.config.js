@@ -6,6 +6,8 @@ const project = (platform) => ({
   displayName: platform,
   testMatch: ['<rootDir>/src/**/*.test.js'],
   setupFiles: ['<rootDir>/testing/mocks.js'],
+  // Jest cannot read the wildcards in this package's export map.
+  moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED})`, '/node_modules/@react-native/babel-preset/'],
 });
 
