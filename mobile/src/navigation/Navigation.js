@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { colors } from '../constants/theme';
 import { useSession } from '../context/SessionContext';
@@ -13,7 +14,7 @@ import { SCREENS, STACKS, TABS } from './routes';
 import { TabBar } from './TabBar';
 
 // In a browser this takes the tabs that are not on show out of the page and the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 SplashScreen.preventAutoHideAsync();
 
 const Stack = createNativeStackNavigator();
