@@ -6,8 +6,13 @@ export const TOP_ROWS = 30;
 
 /** The mobile numbers in a cell, which may hold two, or one that a spreadsheet saved as a number. */
 export function phonesIn(cell) {
-  const text = cell.slice(0, 100).replace(/^(?:p:|'|=")|"$|[.,]0{1,2}$/g, '');
-  const whole = normalizePhone(text.replace(/,/g, ''));
+  const text = cell
+    .slice(0, 100)
+    .normalize('NFKC')
+    .replace(/^(?:[a-z]{1,7}[.: ]+|'|=")|"$|[.,]0{1,2}$/g, '');
+  // With fewer decimals than these, the spreadsheet has rounded digits away.
+  const digits = /^\d\.(?:\d{9}e\+?0?9|\d{11}e\+?11)$/i.test(text) ? String(Number(text)) : text;
+  const whole = normalizePhone(digits.replace(/,/g, ''));
   if (whole) return [whole];
   const parts = text.split(/[,;/|&\n]|\bor\b|\band\b|(?<=\d{10}) /i);
   return [...new Set(parts.map(normalizePhone).filter(Boolean))];

@@ -4,6 +4,17 @@
  */
 export const EXAMPLES = [
   [
+    'Ramesh Gupta\n9000000125\nJaipur to Ahmedabad\n3 bhk\nJan 20\ncar also',
+    'Ramesh Gupta|9000000125|Jaipur|Ahmedabad|2027-01-20|3 BHK|yes',
+  ],
+  [
+    'Bike parcel karna hai Delhi to Patna. Kitna lagega? Bhavesh bhai 9000000126',
+    'Bhavesh|9000000126|Delhi|Patna||Bike|yes',
+  ],
+  ['We moved to Pune from Delhi in 2022. Now going back to Delhi. Date will be 28th', '|||Delhi|2027-01-28'],
+  ['Name: ABC Solutions Pvt Ltd | Caller: 9000000127 | Area: Dwarka', '|9000000127'],
+  ['I live in Salem. Need to send a sofa and a cot to Erode', '||Salem|Erode||Few items'],
+  [
     'Hi, need to shift 2bhk from Pune to Bangalore on 18th Feb. Also one bike. Asha Kulkarni 90000 00101',
     'Asha Kulkarni|9000000101|Pune|Bengaluru|2027-02-18|2 BHK|yes',
   ],

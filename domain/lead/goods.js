@@ -49,6 +49,10 @@ const KINDS = [
     ),
   ],
 ];
+const PIECES = anyWord(
+  '(?:a|an|one|ek|[1-3]) (?:double |single )?(?:fridge|sofa|bed|almirah|washing machine|tv|cot)',
+);
+const WHOLE_HOME = anyWord('house, home, flat, ghar, etc, everything, all');
 const OTHER_GOODS = anyWord(
   'saa?maa?n, goods, items, furniture, luggage, boxes, fridge, sofa, bed, house, home, flat, also, too, bhi, bhk, सामान',
 );
@@ -97,6 +101,7 @@ export function readGoodsType(text) {
   const vehicles = vehiclesIn(text)
     .filter((match) => !isDenied(match))
     .map((match) => match[0]);
+  if (PIECES.test(text) && !WHOLE_HOME.test(text)) return 'Few items';
   if (OTHER_GOODS.test(text.replace(/\bno (?:other )?\w+(?: goods| items)?/gi, ''))) return undefined;
   const [car, bike] = [CARS, BIKES].map((list) => anyWord(list).test(vehicles.join(' ')));
   return car === bike ? undefined : car ? 'Car' : 'Bike';

@@ -22,7 +22,7 @@ const LABELS = [
   ['email', /\b(?:e-?mail|mail id)\b/],
   [
     'vehicle',
-    /^(?:(?:any|do you have|is there|with) (?:an? |any )?)?(?:vehicle|car|bike|two.wheeler)s?\b(?! (?:type|size|required|needed))/,
+    /^(?:(?:any|do you have|is there|with) (?:an? |any )?)?(?:vehicle|car|bike|two.wheeler)s?(?:[ /](?:or|car|bike|to|be|move|moved|shift|shifting|transport|included|details))*$/,
   ],
   [
     'otherDate',

@@ -106,7 +106,9 @@ function dayFor(match, line, { before, after }) {
         .replace(/tarikh|the /i, '')
         .replace(/[/-](\d\d)$|'(\d\d)$/, ' 20$1$2')
         .replace(/(\d) (st|nd|rd|th)/i, '$1')
-        .replace(/[ ./-]+/g, ' '),
+        .replace(/[ ./-]+/g, ' ')
+        // Day first, or "Jan 20" would be January 2020.
+        .replace(/^([a-z]+) ?(\d\d?(?:st|nd|rd|th)?)\b/i, '$2 $1'),
       line.day,
     );
   if (relative) return relativeDay(relative, line.day);
@@ -116,7 +118,7 @@ function dayFor(match, line, { before, after }) {
       : readWithChrono(short, line.day);
   const announced =
     /tarikh|ko|को/.test(match[0] + after.slice(0, 4)) ||
-    /\b(?:on|date|month|by)(?: is)?:?(?: the)? $/i.test(before) ||
+    /\b(?:on|date|month|by)(?: is| will be)?:?(?: the)? $/i.test(before) ||
     /^ (?:of )?(?:this|next) month/i.test(after);
   return announced && !/^ ?(?:and|&|,)? ?\w* ?floor/i.test(after)
     ? dayOfMonth(Number(ordinal), match.input, line.day)

@@ -16,7 +16,7 @@ const NOT_NAMES = new Set(
   user buyer caller guest unknown anonymous test na nil none null provided available given mentioned packers packer movers
   mover logistics cargo carriers roadways services service pvt ltd limited company enterprises traders industries solutions
   technologies bank admin manager hr support sales office home house household flat villa goods items item furniture
-  luggage boxes load truck car bike scooty activa vehicle bhk rk floor lift road nagar sector colony layout city local
+  luggage boxes load truck car bike scooty activa vehicle bhk rk area source time type size pickup drop destination address student floor lift road nagar sector colony layout city local
   date today tomorrow next month week monday tuesday wednesday thursday friday saturday sunday jan feb mar apr may jun jul
   aug sep sept oct nov dec january february march april june july august september october november december justdial jd
   sulekha indiamart facebook google website instagram india forwarded sent regarding about what when how who any anytime
@@ -29,6 +29,8 @@ const NOT_NAMES = new Set(
 );
 
 const TITLE = /^(?:mr|mrs|ms|miss|dr|shri|smt|sri|prof|capt|col|major|adv|er|श्री)\b\.? ?/i;
+const FIRM = /^[^,\n(]{0,50}\b(?:pvt|ltd|llp|traders|enterprises|industries|solutions)\b/i;
+const HONORIFIC = / (?:bhai|ji|sir|madam|sahab)$/i;
 const WORD = /^[a-z\u0900-\u0963][a-z\u0900-\u0963.']*$/i;
 
 const isPlace = (text) =>
@@ -46,6 +48,7 @@ function spell(words) {
 
 /** The name that this text starts with. `sure` says that the context promises one, in any letter case. */
 function leadingName(text, sure) {
+  if (FIRM.test(text.split(/ (?:from|of|at) /i)[0])) return undefined;
   const words = [];
   for (const word of text
     .trim()
@@ -124,7 +127,10 @@ const besidePhone = ({ text }) =>
       .slice(end, end + 60)
       .replace(/^[ ,.)(\n-]+/, '')
       .split(SENTENCE_END)[0];
-    return [trailingName(lead.trimEnd()), wholeName(rest, end + rest.length + 3 >= text.length)];
+    return [
+      trailingName(lead.trimEnd().replace(HONORIFIC, '')),
+      wholeName(rest, end + rest.length + 3 >= text.length),
+    ];
   });
 
 /** A first or last line or sentence that holds a name and nothing else. */
@@ -146,7 +152,7 @@ const FINDERS = [
   after(/(?:\b(?:main|mai|me|mein)|मैं) (?=[^\n,.]{3,40}(?: bol| baat kar| बोल))/gi, true),
   after(/\b(?:this is|i am|i'?m) /gi, false),
   before(
-    / (?:here(?![ ]to)|this side|bol rah[ai]|(?:has |have )?(?:enquired|inquired|requested|searched)|is (?:looking|interested))\b/gi,
+    /(?: from [a-z]+)? (?:here(?![ ]to)|this side|bol rah[ai]|(?:has |have )?(?:enquired|inquired|requested|searched)|is (?:looking|interested))\b/gi,
   ),
   after(
     /\b(?:enquiry|inquiry|lead|query|request|call|message|submission) (?:received )?(?:from|by):? /gi,

@@ -13,7 +13,7 @@ const BREAKS_CUE = anyWord(
 const LIVES_IN =
   /\b(?:(?:currently|presently|now|stay|staying|live|living|based|located|am|i'm|are|is|lying|kept|abhi)(?: \w+)? (?:in|at)|abhi)(?: [\w]+,?){0,3} $/i;
 const FROM_AFTER =
-  /^\)?(?: [a-z\d]+){0,2}? ?(?:se|say|sey|से|हून|ते)(?![a-z\u0900-\u0963])|^ (?:me|mein|mai) (?:hu|hoon|hun|rehta|rehti|rahta|hai|pada)\b|^ pick ?up(?![ :]*(?:from|date|on))/i;
+  /^\)?(?: [a-z\d]+){0,2}? ?(?:se|say|sey|theke|से|हून|ते)(?![a-z\u0900-\u0963])|^ (?:me|mein|mai) (?:hu|hoon|hun|rehta|rehti|rahta|hai|pada)\b|^ pick ?up(?![ :]*(?:from|date|on))/i;
 const TO_AFTER =
   /^ (?:tak|ke liye|k liye|jana|jaana|jayega|le ja|lejana|bhej|pahuncha|(?:shift|transfer) (?:kar|ho)|drop\b|तक|जाना|भेज|ले जा|शिफ्ट)/i;
 const JOINED = /^[ )]*(?:-+|2|>+|→|too?|tu|टू|ते)[ (]*$/i;
@@ -24,6 +24,8 @@ const NOT_THIS = /\b(?:not|instead of|earlier|last (?:year|time)|previously)(?: 
 const NO_PLACE =
   /[@\d]|\b(?:not|no|na|nil|tbd|same|local|within|other|any|later|decided|confirm\w*|unknown|home|office|house|floor|team|packers|movers|me|you|justdial|sulekha|indiamart|facebook|website)\b/i;
 
+const PAST_MOVE =
+  /\b(?:moved|shifted|relocated)\b[^.,\n]{0,80}(?:last (?:year|time)|\bago|in 20\d\d)[^.,\n]{0,40}/gi;
 const STATE_NAMES = new Set(STATES.map((state) => cityKey(state.name)));
 
 function lastCue(pattern, text) {
@@ -52,7 +54,7 @@ function roleOf(text, place, previous) {
     )
       ? 'home'
       : 'from';
-  if (previous?.role === 'from' && /(?:\bse|से)(?: [^ ]+){0,4} $|^ for $/i.test(before)) return 'to';
+  if (previous?.role === 'from' && /(?:\bse|theke|से)(?: [^ ]+){0,4} $|^ for $/i.test(before)) return 'to';
   if (FROM_AFTER.test(after)) return 'from';
   if (
     TO_AFTER.test(after) ||
@@ -94,9 +96,7 @@ function freeRoute(text) {
   const decided = (place) =>
     !/^(?:(?: or| ya) |\/)[a-z]/i.test(text.slice(place.end, place.end + 6)) ||
     !places.some((other) => other.start > place.end && other.start <= place.end + 4);
-  const sure = places.filter(
-    (place) => place.role !== 'neither' && (!place.doubtful || ['from', 'to'].includes(place.role)),
-  );
+  const sure = places.filter((place) => place.role !== 'neither' && (!place.doubtful || Boolean(place.role)));
   const first = (role) => sure.find((place) => place.role === role);
   const to = first('to');
   const leadsOn = (place) =>
@@ -122,7 +122,7 @@ function freeRoute(text) {
 /** `{fromCity, toCity}`, from labels where the message has them and from its wording where not. */
 export function readRoute(message) {
   const labelled = (kind) => valuesOf(message, kind).map(labelledCity).find(Boolean);
-  const text = message.text.replace(/\S{1,64}@\S+|https?:\S+/g, ' ');
+  const text = message.text.replace(PAST_MOVE, ' ').replace(/\S{1,64}@\S+|https?:\S+/g, ' ');
   const free = freeRoute(text);
   const sourceCity = valuesOf(message, 'source').flatMap(findPlaces)[0]?.city;
   const ownCity = valuesOf(message, 'city').flatMap(findPlaces).at(-1)?.city;

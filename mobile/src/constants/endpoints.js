@@ -5,6 +5,7 @@ export const ENDPOINTS = {
   verifyCode: '/auth/otp/verify',
   business: '/business',
   todo: '/enquiries/todo',
+  enquiryImport: '/enquiries/import',
   enquiryCounts: '/enquiries/counts',
   priceGuide: (enquiryId) => `/enquiries/${enquiryId}/price-guide`,
 };

@@ -1,1 +1,3 @@
-export const screens = {};
+import { EnquiryImport } from './EnquiryImport';
+
+export const screens = { EnquiryImport };
