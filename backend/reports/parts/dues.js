@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { addDays } from '#domain/days.js';
 import { AGES } from '#domain/reports/catalogue.js';
 import { asParameters, collectedReceipts, narrowed, rowsOfList, unpaidInvoices } from './lists.js';
@@ -27,5 +26,3 @@ export function owedOn(ctx, day, { customerId }) {
   const owed = unpaid.select(['r.id', 'r.customerId', 'r.dueDate', 'r.balance']).unionAll(paidSince);
   return ctx.db.selectFrom(owed.as('owed'));
 }
-
-export const balanceSum = sql`sum(balance)`.as('balance');

@@ -10,7 +10,7 @@ import { listBehind, valuesOf } from './tally.js';
  * `{id, label, title, list, values}`.
  */
 
-const RANKED_BARS = 8;
+export const RANKED_BARS = 8;
 
 export const sliceOf = (tallied, groups, { id, label, title = label, filters }) => ({
   id,
@@ -95,10 +95,8 @@ const chartOf =
 
 export const trendChart = chartOf('trend');
 
-export const firstBars = (slices) => slices.slice(0, RANKED_BARS);
-
 export const rankingChart = (title, tallied, slices, keys) =>
-  chartOf('ranking')(title, tallied, firstBars(slices), keys);
+  chartOf('ranking')(title, tallied, slices.slice(0, RANKED_BARS), keys);
 
 /** A ranking of one series from `{label, value, opens}` bars. */
 export const rankingOf = (title, { label: series, kind }, bars) => ({

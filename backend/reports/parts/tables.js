@@ -34,6 +34,14 @@ function inOrder(rows, { key, direction }) {
   });
 }
 
+/** The rows that can be among the first `count` by a number, found without sorting them all. */
+function contenders(rows, { key, direction }, count) {
+  if (count >= rows.length || !rows.every((row) => typeof row[key] === 'number')) return rows;
+  const sign = direction === 'asc' ? 1 : -1;
+  const last = Float64Array.from(rows.map((row) => sign * row[key])).sort()[count - 1];
+  return rows.filter((row) => sign * row[key] <= last);
+}
+
 export async function filledInChunks(ctx, fill, picked) {
   const rows = [];
   for (const chunk of inChunks(picked)) rows.push(...(await fill(ctx, chunk)));
@@ -50,7 +58,10 @@ export const rowsTable = ({ rows, columns, sort = null, fill = (_ctx, picked) =>
   async pick(ctx, { sort: wanted, offset = 0, limit = Infinity }) {
     const lacksKey = wanted && rows.length > 0 && !(wanted.key in rows[0]);
     const all = lacksKey ? await filledInChunks(ctx, fill, rows) : rows;
-    return (wanted ? inOrder(all, wanted) : all).slice(offset, offset + limit);
+    return (wanted ? inOrder(contenders(all, wanted, offset + limit), wanted) : all).slice(
+      offset,
+      offset + limit,
+    );
   },
 });
 

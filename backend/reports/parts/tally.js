@@ -45,6 +45,7 @@ export function valuesOf(measures, groups) {
 /**
  * Takes every measure of a list in one pass: `{list, measures, groups, values}`. `by` names the columns
  * to group by, 'day' among them, or gives `{key, expression}`. Only what was settled by `until` counts.
+ * Grouping by day first follows the index, which spares SQLite a sort even when no trend is wanted.
  */
 export async function tally(ctx, list, measures, { by = [], until } = {}) {
   const groupings = by.map((key) =>

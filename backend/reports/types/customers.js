@@ -1,12 +1,11 @@
 import { sql } from 'kysely';
-import { sum } from '#domain/money.js';
 import { countOf, percentOf } from '#domain/reports/cells.js';
-import { balanceSum, owedOn } from '../parts/dues.js';
+import { owedOn } from '../parts/dues.js';
 import * as lists from '../parts/lists.js';
 import { COLLECTED, REVENUE } from '../parts/measures.js';
-import { firstBars, rankingOf } from '../parts/slices.js';
+import { RANKED_BARS, rankingOf } from '../parts/slices.js';
 import { column, customerColumn, descending, fillingFrom, rowsTable } from '../parts/tables.js';
-import { counting, figureOf, listBehind, tallyAndCompare } from '../parts/tally.js';
+import { figureOf, listBehind, only, tallyAndCompare } from '../parts/tally.js';
 
 export const counted =
   'Everyone who was billed or paid in the range, or owed money on its last day. A repeat customer had booked more than one job by then, not counting cancelled ones.';
@@ -25,8 +24,16 @@ const columns = [
   ...amounts,
 ];
 
-const totalsOf = (rows) =>
-  Object.fromEntries(amounts.map(({ key }) => [key, sum(rows.map((row) => row[key]))]));
+function totalsOf(rows) {
+  const totals = { count: 0, revenue: 0, collected: 0, balance: 0 };
+  for (const { count, revenue, collected, balance } of rows) {
+    totals.count += count;
+    totals.revenue += revenue;
+    totals.collected += collected;
+    totals.balance += balance;
+  }
+  return totals;
+}
 
 async function repeatCustomers(ctx, { lastDay }) {
   const jobs = lists.list('jobs', 'Jobs', { status: lists.LIVE_JOB_STATUSES, to: lastDay });
@@ -39,35 +46,44 @@ async function repeatCustomers(ctx, { lastDay }) {
   return new Set(found.map(({ customerId }) => customerId));
 }
 
-export async function compute(ctx, scope) {
-  const byCustomer = { by: ['customerId'], compared: ['total'] };
-  const billed = { count: counting('Invoices'), total: REVENUE.total };
-  const invoices = await tallyAndCompare(ctx, scope, lists.billedInvoices(scope), billed, byCustomer);
-  const receipts = await tallyAndCompare(ctx, scope, lists.collectedReceipts(scope), COLLECTED, byCustomer);
-  const owed = await owedOn(ctx, scope.lastDay, {})
-    .select(['customerId', balanceSum])
-    .groupBy('customerId')
-    .execute();
+/** Most customers have one invoice, so adding up here is quicker than having the database group them. */
+async function accountsIn(ctx, scope, invoices, receipts) {
   const repeaters = await repeatCustomers(ctx, scope);
-
-  const customers = new Map();
-  function rowOf(id) {
-    if (!customers.has(id))
-      customers.set(id, {
-        id,
-        repeat: repeaters.has(id) ? 'Yes' : 'No',
-        count: 0,
-        revenue: 0,
-        collected: 0,
-        balance: 0,
-      });
-    return customers.get(id);
+  const accounts = new Map();
+  async function post(query, amount, add) {
+    for (const row of await query.select(['customerId', amount]).execute()) {
+      const id = row.customerId;
+      let account = accounts.get(id);
+      if (!account) {
+        account = {
+          id,
+          repeat: repeaters.has(id) ? 'Yes' : 'No',
+          count: 0,
+          revenue: 0,
+          collected: 0,
+          balance: 0,
+        };
+        accounts.set(id, account);
+      }
+      add(account, row[amount]);
+    }
   }
-  for (const { customerId, count, total } of invoices.groups)
-    Object.assign(rowOf(customerId), { count, revenue: total });
-  for (const { customerId, total } of receipts.groups) rowOf(customerId).collected = total;
-  for (const { customerId, balance } of owed) rowOf(customerId).balance = balance;
-  const rows = [...customers.values()];
+  await post(lists.rowsOfList(ctx, invoices), 'total', (account, total) => {
+    account.count += 1;
+    account.revenue += total;
+  });
+  await post(lists.rowsOfList(ctx, receipts), 'amount', (account, amount) => (account.collected += amount));
+  await post(owedOn(ctx, scope.lastDay, {}), 'balance', (account, balance) => (account.balance += balance));
+  return [...accounts.values()];
+}
+
+export async function compute(ctx, scope) {
+  const compared = ['total'];
+  const invoices = await tallyAndCompare(ctx, scope, lists.billedInvoices(scope), only(REVENUE, compared), {
+    compared,
+  });
+  const receipts = await tallyAndCompare(ctx, scope, lists.collectedReceipts(scope), COLLECTED, { compared });
+  const rows = await accountsIn(ctx, scope, invoices.list, receipts.list);
 
   const fill = fillingFrom('customers', ['r.name as customer', 'r.phone'], (row) => ({
     ...row,
@@ -83,7 +99,9 @@ export async function compute(ctx, scope) {
     sort: descending('revenue'),
     fill,
   });
-  const largest = firstBars(await table.pick(ctx, { sort: table.sort })).filter(({ revenue }) => revenue > 0);
+  const largest = (await table.pick(ctx, { sort: table.sort, limit: RANKED_BARS })).filter(
+    ({ revenue }) => revenue > 0,
+  );
   const bars = (largest.length ? await fill(ctx, largest) : []).map(({ id, customer, revenue }) => ({
     label: customer,
     value: revenue,
@@ -98,7 +116,7 @@ export async function compute(ctx, scope) {
     figures: [
       figureOf(invoices, 'total', {
         key: 'revenue',
-        note: `From ${countOf(invoices.groups.length, 'customer')}`,
+        note: `From ${countOf(rows.filter(({ count }) => count).length, 'customer')}`,
       }),
       figureOf(receipts, 'total', { key: 'collected' }),
       {

@@ -4,7 +4,7 @@ import { receivedEnquiries } from '../parts/lists.js';
 import { CONVERSION, conversionFigure, STILL_OPEN } from '../parts/measures.js';
 import { byPeriod, periodTable, rankingOf } from '../parts/slices.js';
 import { column, rowsTable } from '../parts/tables.js';
-import { counting, figureOf, medianSpan, only, tallyAndCompare } from '../parts/tally.js';
+import { counting, deriving, figureOf, medianSpan, only, tallyAndCompare } from '../parts/tally.js';
 
 export const counted =
   'Of the enquiries received in the range, how many ever reached each stage; a skipped survey is not counted as one. Conversion is won ÷ received, leaving out junk and duplicates. Time in a stage is the median over those that left it.';
@@ -22,14 +22,18 @@ const MEASURES = {
   ...CONVERSION,
   surveyed: counting('Surveyed', { surveyed: true }),
   quoted: counting('Quoted', { quoted: true }),
-  open: STILL_OPEN,
   lost: counting('Lost', { status: 'lost' }, { settled: 'closedAt', lowerIsBetter: true }),
   receivedOpen: counting('New', { status: 'new' }),
   surveyedOpen: counting('Surveyed', { status: 'surveyed' }),
   quotedOpen: counting('Quoted', { status: 'quoted' }),
-  receivedLost: counting('Lost when new', { status: 'lost', surveyed: false, quoted: false }),
+  open: { ...STILL_OPEN, derive: (values) => values.received - values.won - values.lost },
   surveyedLost: counting('Lost after the survey', { status: 'lost', surveyed: true, quoted: false }),
   quotedLost: counting('Lost after the quotation', { status: 'lost', quoted: true }),
+  receivedLost: deriving(
+    'Lost when new',
+    'count',
+    ({ lost, surveyedLost, quotedLost }) => lost - surveyedLost - quotedLost,
+  ),
   receivedStay: stay('createdAt', PAST_NEW),
   surveyedStay: stay('surveyedAt', PAST_SURVEY),
   quotedStay: stay('quotedAt', sql.ref('closedAt')),

@@ -1,10 +1,11 @@
+import { sql } from 'kysely';
 import { daysBetween, formatDay } from '#domain/days.js';
 import { sum } from '#domain/money.js';
 import { AGES } from '#domain/reports/catalogue.js';
 import { countOf } from '#domain/reports/cells.js';
 import { listConditions } from '#domain/resources.js';
 import { allOf } from '../../core/where.js';
-import { balanceSum, dueFilters, overdueFilters, owedOn } from '../parts/dues.js';
+import { dueFilters, overdueFilters, owedOn } from '../parts/dues.js';
 import { narrowed, record, report, unpaidInvoices } from '../parts/lists.js';
 import { groupedBy, rankingOf } from '../parts/slices.js';
 import { column, customerColumn, customerName, descending, fillingFrom, rowsTable } from '../parts/tables.js';
@@ -13,6 +14,8 @@ export const counted =
   'The balance of every issued invoice at the end of the day shown, counting only invoices and receipts dated up to then. Age runs from the due date. Void invoices and cancelled receipts are left out.';
 
 const LARGEST_SHOWN = 10;
+
+const balanceSum = sql`sum(balance)`.as('balance');
 
 const invoiceCount = column('count', 'Invoices', 'count', { brief: true });
 const balance = column('total', 'Balance', 'money', { brief: true });

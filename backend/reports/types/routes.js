@@ -8,11 +8,11 @@ import { figureOf, tallyAndCompare } from '../parts/tally.js';
 export const counted =
   'Enquiries received in the range, by their two cities. Conversion is won ÷ received, leaving out junk and duplicates. Typical price is the median, before GST, of the accepted quotations of those that are still won.';
 
-// An enquiry that was cancelled and won again has two accepted quotations; only the one with a live job counts.
+// An enquiry that was cancelled and won again has two accepted quotations; the one that closed it counts.
 const WON_PRICE = sql`case when r."status" = 'won' then (
-  select q."taxable" from "jobs" j
-  join "quotations" q on q."businessId" = j."businessId" and q."id" = j."quotationId"
-  where j."businessId" = r."businessId" and j."enquiryId" = r."id" and j."status" <> 'cancelled') end`;
+  select max(q."taxable") from "quotations" q
+  where q."businessId" = r."businessId" and q."decidedAt" = r."closedAt" and q."enquiryId" = r."id"
+    and q."status" = 'accepted') end`;
 
 const MEASURES = {
   ...CONVERSION,

@@ -26,7 +26,10 @@ const SCHEDULE_MEASURES = {
 
 export async function compute(ctx, scope) {
   const byMember = (whole, measures) =>
-    tallyAndCompare(ctx, scope, whole, measures, { by: ['assigneeId'], compared: Object.keys(measures) });
+    tallyAndCompare(ctx, scope, whole, measures, {
+      by: ['day', 'assigneeId'],
+      compared: Object.keys(measures),
+    });
   const enquiries = await byMember(receivedEnquiries(scope), ENQUIRY_MEASURES);
   const schedule = await byMember(list('scheduleItems', 'Schedule', scope.range), SCHEDULE_MEASURES);
 
