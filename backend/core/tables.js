@@ -56,3 +56,9 @@ export async function scrub(db) {
   await sql`vacuum`.execute(db);
   await emptyLog(db);
 }
+
+/** Until it has measured fast-growing tables, PostgreSQL checks their foreign keys by scanning a whole business. */
+export async function refreshStatistics(db, tables) {
+  if (db.engine === 'postgres')
+    await sql`analyze (skip_locked) ${sql.join(tables.map((name) => sql.table(name)))}`.execute(db);
+}

@@ -6,11 +6,13 @@ import { monthFirstCell } from '#domain/import/dates.js';
 import { readRow } from '#domain/import/rows.js';
 import { findTable } from '#domain/import/table.js';
 import { invalid, tooLarge } from '../core/errors.js';
+import { refreshStatistics } from '../core/tables.js';
 import { inChunks } from '../core/where.js';
 import { importBatch, notYetImported } from './import-batch.js';
 import { filledRowsOf } from './import-file.js';
 
 const BATCH = 250;
+const MEASURE_AFTER_ROWS = [BATCH, 8 * BATCH];
 
 /** The matched columns with the user's corrections, given as `phone:1,source:none`, laid over. */
 function chosenColumns(table, corrections) {
@@ -83,6 +85,9 @@ export async function importEnquiries(ctx, bytes, query) {
     const take = query.dryRun === 'true' ? notYetImported : importBatch;
     const fresh = new Set(sound.length ? await take(ctx, sound) : []);
     for (const row of sound) if (!fresh.has(row)) repeat(row, 'Already imported');
+    if (take === importBatch && MEASURE_AFTER_ROWS.includes(all.length)) {
+      await refreshStatistics(ctx.db, ['customers', 'enquiries']);
+    }
     await breathe();
   }
 
