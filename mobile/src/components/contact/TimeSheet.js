@@ -1,4 +1,4 @@
-import { dayOf, formatWhen, toMs } from '@bilty/domain/days.js';
+import { dayOf, formatTime, ist, toMs } from '@bilty/domain/days.js';
 import { quickTimes } from '@bilty/domain/follow-up-times.js';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
@@ -29,7 +29,7 @@ export function TimeSheet({ type, onChoose, footer, ...sheet }) {
       <Choices
         choices={quickTimes(type, now).map(({ label, at }) => ({
           title: label,
-          note: formatWhen(at, now),
+          note: `${ist(at).format('ddd D MMM')}, ${formatTime(at)}`,
           onPress: () => choose(at),
         }))}
       />

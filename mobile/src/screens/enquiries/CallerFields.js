@@ -20,7 +20,11 @@ export function NewCaller({ form, bind, autoFocus, onKnown }) {
 
   return (
     <Card>
-      <PhoneField {...bind('phone', 'name')} autoFocus={autoFocus} />
+      <PhoneField
+        {...bind('phone', 'name')}
+        placeholder="The number is enough to save"
+        autoFocus={autoFocus}
+      />
       <CustomerSuggestions customers={byPhone} onChoose={choose} />
       {sharing.slice(0, MOST_SHOWN).map((customer) => (
         <KnownCustomer key={customer.id} customer={customer} meant={customer === meant} onChoose={choose} />

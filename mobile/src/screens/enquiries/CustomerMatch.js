@@ -73,7 +73,8 @@ export function KnownCustomer({ customer, meant, onChoose }) {
         {customer.name ?? 'This caller'}
       </Text>{' '}
       {enquiry ? `has an open enquiry${route ? `, ${route},` : ''} with ${holder}.` : standing}
-      {jobs.total > 0 && `\n${dotted(counted(jobs.total, 'past job'), lastRoute && `last ${lastRoute}`)}`}
+      {jobs.total > 0 &&
+        `\n${dotted(`${counted(jobs.total, 'job')} so far`, lastRoute && `last ${lastRoute}`)}`}
     </Notice>
   );
 }

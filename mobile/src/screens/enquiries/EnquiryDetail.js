@@ -84,7 +84,10 @@ function Enquiry({ navigation, enquiry, refresh }) {
   const close = show(null);
   const go = (route, params) => () => navigation.navigate(route, params);
   const draft = quotations.find((quotation) => quotation.status === 'draft');
-  const quote = go('QuotationEditor', draft ? { id: draft.id } : { enquiryId: id });
+  const quote = go(
+    'QuotationEditor',
+    draft ? { id: draft.id } : { enquiryId: id, copyOf: quotations[0]?.id },
+  );
 
   const menu = customerPhone && [
     { icon: 'create-outline', tone: 'amber', title: 'Edit', onPress: go('EnquiryForm', { id }) },

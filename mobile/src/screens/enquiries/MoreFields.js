@@ -41,7 +41,7 @@ export function MoreFields({ bind, startOpen, assignable }) {
       <Card rows>
         <Row
           title="More details"
-          subtitle="Note, assignee, second number, addresses, floors"
+          subtitle={`Note, ${assignable ? 'assignee, ' : ''}addresses, second number`}
           trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} />}
           onPress={() => setAsked(!open)}
         />

@@ -5,15 +5,14 @@ import { createRecord, updateRecord } from '../../services/changes';
 /** `ids` stay the same for as long as the form is open, so saving again after a failure doubles nothing. */
 export async function saveNewEnquiry(values, known, ids) {
   const { followUp, assigneeId, stateCode, fromCity } = values;
-  const customer =
-    known && known.id !== ids.customer
-      ? await updateRecord('customers', known, customerGains(known, values))
-      : await createRecord('customers', {
-          ...contactPart(values),
-          id: ids.customer,
-          stateCode: stateCode ?? suggestedState(fromCity),
-        });
-  await createRecord('enquiries', { ...movePart(values), id: ids.enquiry, customerId: customer.id });
+  const customerId = known?.id ?? ids.customer;
+  if (customerId === ids.customer) {
+    const state = stateCode ?? suggestedState(fromCity);
+    await createRecord('customers', { ...contactPart(values), id: customerId, stateCode: state });
+  } else {
+    await updateRecord('customers', known, customerGains(known, values));
+  }
+  await createRecord('enquiries', { ...movePart(values), id: ids.enquiry, customerId });
   if (!followUp) return;
   await createRecord('scheduleItems', {
     id: ids.followUp,

@@ -18,7 +18,9 @@ const FIELD_NAMES = {
 const fieldName = (field) =>
   FIELD_NAMES[field] ?? (field.startsWith('pickup') ? 'pickup details' : 'drop details');
 
-const withOutcome = (what, outcome) => (outcome ? `${what}: ${CALL_OUTCOMES[outcome].toLowerCase()}` : what);
+const OUTCOMES = { ...CALL_OUTCOMES, call_back: 'Asked to call back' };
+
+const withOutcome = (what, outcome) => (outcome ? `${what}: ${OUTCOMES[outcome].toLowerCase()}` : what);
 
 const TITLES = {
   received: ({ to }) => (to ? `Received from ${to}` : 'Received'),
