@@ -152,6 +152,13 @@ onEachEngine('Financial reports', (backend) => {
     ]);
   });
 
+  it('call a customer by their phone once their name is cleared', async () => {
+    const { customerId } = await work.issueInvoice(owner);
+    await owner.patch(`/customers/${customerId}`, { name: null });
+    for (const type of ['revenue', 'outstanding', 'customers'])
+      assert.deepEqual(cellsIn(await report(type), 'customer'), [['9000000201']]);
+  });
+
   it('narrow collections to who took them and to who paid', async () => {
     const staff = await backend.newStaff(owner);
     const [first, second] = [await work.issueInvoice(owner), await work.issueInvoice(owner)];

@@ -77,6 +77,8 @@ export const fillingFrom = (resource, select, finish) => async (ctx, picked) => 
 
 const CUSTOMER_NAME = sql`coalesce(c."name", c."phone", 'Deleted customer')`;
 export const customerName = CUSTOMER_NAME.as('customer');
+/** The same, where the row is the customer. */
+export const ownName = sql`coalesce(r."name", r."phone")`.as('customer');
 export const customerColumn = (more) =>
   column('customer', 'Customer', 'text', { from: CUSTOMER_NAME, joined: true, brief: true, ...more });
 

@@ -24,7 +24,7 @@ function aggregateOf({ sum, median }) {
   return sum ? sql`sum(${sql.ref(`r.${sum}`)})` : sql`count(*)`;
 }
 
-export function medianOf(numbers) {
+function medianOf(numbers) {
   if (!numbers.length) return null;
   const sorted = Float64Array.from(numbers).sort();
   const middle = (sorted.length - 1) / 2;
@@ -69,12 +69,18 @@ export async function tally(ctx, list, measures, { by = [], until } = {}) {
   return { list, measures, groups, values: valuesOf(measures, groups) };
 }
 
-/** A tally with, as `earlier`, the `compared` measures of the same list over the scope's comparison range. */
-export async function tallyAndCompare(ctx, scope, list, measures, { by, compared }) {
+/** Some measures of the same list over the scope's comparison range. */
+export async function earlierOf(ctx, scope, list, measures) {
   const { label, until, ...range } = scope.comparison;
-  const { values } = await tally(ctx, narrowed(list, range), only(measures, compared), { until });
-  return { ...(await tally(ctx, list, measures, { by })), earlier: { label, values } };
+  const { values } = await tally(ctx, narrowed(list, range), measures, { until });
+  return { label, values };
 }
+
+/** A tally that has its `compared` measures as `earlier`. */
+export const tallyAndCompare = async (ctx, scope, list, measures, { by, compared }) => ({
+  ...(await tally(ctx, list, measures, { by })),
+  earlier: await earlierOf(ctx, scope, list, only(measures, compared)),
+});
 
 /** The list behind one measure. `of` says which part of the whole it is. */
 export function listBehind(list, { label, filters, sum, median }, of) {

@@ -4,8 +4,8 @@ import { owedOn } from '../parts/dues.js';
 import * as lists from '../parts/lists.js';
 import { COLLECTED, REVENUE } from '../parts/measures.js';
 import { RANKED_BARS, rankingOf } from '../parts/slices.js';
-import { column, customerColumn, descending, fillingFrom, rowsTable } from '../parts/tables.js';
-import { figureOf, listBehind, only, tallyAndCompare } from '../parts/tally.js';
+import { column, customerColumn, descending, fillingFrom, ownName, rowsTable } from '../parts/tables.js';
+import { earlierOf, figureOf, listBehind } from '../parts/tally.js';
 
 export const counted =
   'Everyone who was billed or paid in the range, or owed money on its last day. A repeat customer had booked more than one job by then, not counting cancelled ones.';
@@ -78,14 +78,10 @@ async function accountsIn(ctx, scope, invoices, receipts) {
 }
 
 export async function compute(ctx, scope) {
-  const compared = ['total'];
-  const invoices = await tallyAndCompare(ctx, scope, lists.billedInvoices(scope), only(REVENUE, compared), {
-    compared,
-  });
-  const receipts = await tallyAndCompare(ctx, scope, lists.collectedReceipts(scope), COLLECTED, { compared });
-  const rows = await accountsIn(ctx, scope, invoices.list, receipts.list);
+  const [invoices, receipts] = [lists.billedInvoices(scope), lists.collectedReceipts(scope)];
+  const rows = await accountsIn(ctx, scope, invoices, receipts);
 
-  const fill = fillingFrom('customers', ['r.name as customer', 'r.phone'], (row) => ({
+  const fill = fillingFrom('customers', [ownName, 'r.phone'], (row) => ({
     ...row,
     opens: lists.report('statement', { ...scope.range, customerId: row.id }),
   }));
@@ -105,20 +101,26 @@ export async function compute(ctx, scope) {
   const bars = (largest.length ? await fill(ctx, largest) : []).map(({ id, customer, revenue }) => ({
     label: customer,
     value: revenue,
-    opens: listBehind(lists.narrowed(invoices.list, { customerId: id }), REVENUE.total, customer),
+    opens: listBehind(lists.narrowed(invoices, { customerId: id }), REVENUE.total, customer),
   }));
 
   const [repeat, firstTime] = Object.entries({ Yes: 'Repeat', No: 'First job' }).map(([flag, name]) => {
     const those = rows.filter((row) => row.repeat === flag);
     return { id: name, name, customers: those.length, ...totalsOf(those), opens: null };
   });
+  async function totalFigure(key, list, measure, more) {
+    const measures = { [key]: measure };
+    return figureOf(
+      { list, measures, values: totals, earlier: await earlierOf(ctx, scope, list, measures) },
+      key,
+      more,
+    );
+  }
+  const billed = countOf(rows.filter(({ count }) => count).length, 'customer');
   return {
     figures: [
-      figureOf(invoices, 'total', {
-        key: 'revenue',
-        note: `From ${countOf(rows.filter(({ count }) => count).length, 'customer')}`,
-      }),
-      figureOf(receipts, 'total', { key: 'collected' }),
+      await totalFigure('revenue', invoices, REVENUE.total, { note: `From ${billed}` }),
+      await totalFigure('collected', receipts, COLLECTED.total),
       {
         key: 'balance',
         label: 'Balance',

@@ -8,7 +8,15 @@ import { allOf } from '../../core/where.js';
 import { dueFilters, overdueFilters, owedOn } from '../parts/dues.js';
 import { narrowed, record, report, unpaidInvoices } from '../parts/lists.js';
 import { groupedBy, rankingOf } from '../parts/slices.js';
-import { column, customerColumn, customerName, descending, fillingFrom, rowsTable } from '../parts/tables.js';
+import {
+  column,
+  customerColumn,
+  customerName,
+  descending,
+  fillingFrom,
+  ownName,
+  rowsTable,
+} from '../parts/tables.js';
 
 export const counted =
   'The balance of every issued invoice at the end of the day shown, counting only invoices and receipts dated up to then. Age runs from the due date. Void invoices and cancelled receipts are left out.';
@@ -72,7 +80,7 @@ function largestDebtors(rows, opens) {
     columns: [customerColumn(), invoiceCount, balance],
     rows: debtors,
     totals: { count: sum(debtors.map(({ count }) => count)), total: totalsOf(debtors).total },
-    fill: fillingFrom('customers', ['r.name as customer'], (row) => ({
+    fill: fillingFrom('customers', [ownName], (row) => ({
       ...row,
       opens: opens(`Unpaid · ${row.customer}`, { customerId: row.id }),
     })),
@@ -122,7 +130,7 @@ export async function compute(ctx, scope) {
         ...moneyFigure('total', 'Unpaid', totals),
         earlier: await earlierTotal(ctx, scope),
         lowerIsBetter: true,
-        opens: opens('Unpaid invoices'),
+        opens: lastDay < today ? null : opens('Unpaid invoices'),
       },
       ...(scope.age
         ? []
