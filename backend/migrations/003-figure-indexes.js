@@ -2,10 +2,13 @@ import { sql } from 'kysely';
 
 const words = (list) => list.split(/\s+/);
 
+/** With these, a report's rows and the list behind a figure are put in order from the index alone. */
+const IN_ORDER = 'issuedAt number createdAt id';
+
 /**
  * Figures are counted from current rows, so each index holds every column that they read. Each follows
  * `businessId`, and most start with the day that a range bounds; the columns that are grouped by come
- * next. `createdAt id` lets the list behind a figure be put in order from the index alone.
+ * next.
  */
 const INDEXES = {
   enquiries: {
@@ -14,20 +17,20 @@ const INDEXES = {
   },
   scheduleItems: { Figures: 'day assigneeId at doneAt dropped done' },
   quotations: {
-    Figures: 'issuedDay status validUntil createdBy decidedAt subtotal discount total createdAt id',
+    Figures: `issuedDay status validUntil createdBy decidedAt subtotal discount total ${IN_ORDER}`,
     Decided: 'decidedAt enquiryId status taxable',
   },
   jobs: {
-    Figures: 'createdDay status customerId invoiceCount agreedAmount billed',
+    Figures: 'createdDay status customerId invoiceCount agreedAmount billed createdAt id',
     Pickup: 'pickupDate status',
   },
-  bilties: { Figures: 'issuedDay payBasis status packages freight createdAt id' },
+  bilties: { Figures: `issuedDay payBasis status packages freight ${IN_ORDER}` },
   invoices: {
-    Figures: `issuedDay taxPct reverseCharge status customerGstin customerId number taxable cgst sgst igst
-      roundOff total paid balance dueDate createdAt id`,
+    Figures: `issuedDay taxPct reverseCharge status customerGstin customerId taxable cgst sgst igst
+      roundOff total paid balance dueDate ${IN_ORDER}`,
     Owed: 'status dueDate balance',
   },
-  receipts: { Figures: 'date mode createdBy status amount customerId invoiceId createdAt id' },
+  receipts: { Figures: 'date mode createdBy status amount customerId invoiceId number createdAt id' },
 };
 
 // Without statistics, SQLite would rather scan a whole index that has a query's columns than seek in one
