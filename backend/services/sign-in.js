@@ -101,11 +101,14 @@ export async function verifyCode(ctx, { identity, code }, address) {
     .where('hash', '=', sent.hash)
     .executeTakeFirst();
   if (!used.numDeletedRows) throw spent;
-  const user = await db
+  return startSession(ctx, (await userFor(ctx, identity)).id);
+}
+
+/** The user who signs in with this phone or e-mail, added if this is their first time. */
+export const userFor = ({ db, now }, identity) =>
+  db
     .insertInto('users')
     .values({ id: randomUUID(), identity, createdAt: now })
     .onConflict((clash) => clash.column('identity').doUpdateSet({ identity }))
     .returning('id')
     .executeTakeFirst();
-  return startSession(ctx, user.id);
-}

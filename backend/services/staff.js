@@ -51,7 +51,11 @@ export const withdrawInvite = (ctx, id) =>
 
 /** The new member takes the invite's id, so accepting twice is recognised. */
 export async function acceptInvite(ctx, id) {
-  if (ctx.member?.id === id) return renewTokens(ctx);
+  if (ctx.member?.id !== id) await joinBusiness(ctx, id);
+  return renewTokens(ctx);
+}
+
+export async function joinBusiness(ctx, id) {
   const identity = await identityOf(ctx);
   const invite = await invitesTo(ctx.db, identity)
     .where('invites.id', '=', id)
@@ -71,7 +75,6 @@ export async function acceptInvite(ctx, id) {
     });
     await deleteRow(tx, 'invites', id);
   });
-  return renewTokens(ctx);
 }
 
 /** Refuses to give work to someone who is not, or is no longer, on the staff. */
