@@ -41,13 +41,18 @@ export function Section({ title, action, children }) {
   );
 }
 
-export function Figure({ label, value, note, noteTone, onPress }) {
+export function Figure({ label, value, change, note, noteTone, onPress }) {
   return (
     <Card onPress={onPress} style={styles.figure}>
       <Text variant="caption">{label}</Text>
       <Text variant="figure" style={String(value).length > 11 && styles.longFigure}>
         {value}
       </Text>
+      {change ? (
+        <Text variant="small" tone={change.tone}>
+          {change.text}
+        </Text>
+      ) : null}
       {note ? (
         <Text variant="small" tone={noteTone}>
           {note}

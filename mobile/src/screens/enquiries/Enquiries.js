@@ -137,7 +137,7 @@ export function Enquiries({ navigation, route: { params } }) {
   if (sent && params !== visit.params) setVisit({ count: visit.count + 1, params });
 
   useEffect(() => {
-    if (sent) navigation.setParams({ status: undefined, reason: undefined });
+    if (sent) navigation.setParams({ status: undefined, reason: undefined, assigneeId: undefined });
   }, [navigation, sent]);
 
   return <EnquiryList key={visit.count} navigation={navigation} params={visit.params} />;

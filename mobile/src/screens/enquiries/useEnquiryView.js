@@ -38,7 +38,7 @@ export function useEnquiryView(params) {
   const [browsed, setBrowsed] = useState(arrivedAt);
   const [searched, setSearched] = useState(ALL);
   const [reason, setReason] = useState(known(URGENCY_LABELS, params?.reason));
-  const [filters, setFilters] = useState({});
+  const [filters, setFilters] = useState(params?.assigneeId ? { assigneeId: params.assigneeId } : {});
   const [q, setQ] = useState('');
 
   const tab = q ? searched : browsed;
