@@ -4,6 +4,7 @@ export const ENDPOINTS = {
   requestCode: '/auth/otp/request',
   verifyCode: '/auth/otp/verify',
   business: '/business',
+  dashboard: '/dashboard',
   todo: '/enquiries/todo',
   enquiryImport: '/enquiries/import',
   enquiryCounts: '/enquiries/counts',

@@ -1,1 +1,4 @@
-export const screens = {};
+import { Home } from './Home';
+import { Records } from './Records';
+
+export const screens = { Home, Records };
