@@ -6,7 +6,7 @@ import { useMembers, useNow } from '../../services/reads';
 import { EnquiryCard } from './EnquiryCard';
 import { FilterNotice, FilterSheet, isFiltered } from './FilterSheet';
 import { SelectionActions, useSelection } from './Selection';
-import { ALL, TODO, useEnquiryView } from './useEnquiryView';
+import { ALL, TO_DO, useEnquiryView } from './useEnquiryView';
 import { firstNameIn } from './wording';
 
 function emptyState({ q, filters, tab, tabs, reasons }) {
@@ -16,7 +16,7 @@ function emptyState({ q, filters, tab, tabs, reasons }) {
   const tabOf = (value) => tabs.find((option) => option.value === value);
   if (tab === ALL || tabOf(ALL).count === 0)
     return { icon: 'chatbubbles-outline', message: 'No enquiries yet. A phone number is enough to add one.' };
-  if (tab === TODO) return { icon: 'checkmark-done', message: 'All caught up. No one is waiting for you.' };
+  if (tab === TO_DO) return { icon: 'checkmark-done', message: 'All caught up. No one is waiting for you.' };
   return { icon: 'chatbubbles-outline', message: `No ${tabOf(tab).label.toLowerCase()} enquiries.` };
 }
 
@@ -24,7 +24,7 @@ function Narrowing({ view }) {
   return (
     <Stack gap="sm">
       {view.reasons.length > 0 && (
-        <Notice tone="blue" action={{ title: 'Show all', onPress: () => view.showTab(TODO) }}>
+        <Notice tone="blue" action={{ title: 'Show all', onPress: () => view.showTab(TO_DO) }}>
           Only: {view.reasons.map((reason) => URGENCY_LABELS[reason].toLowerCase()).join(', ')}
         </Notice>
       )}

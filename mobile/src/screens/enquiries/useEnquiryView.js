@@ -4,7 +4,7 @@ import { URGENCY_LABELS } from '@bilty/domain/urgency.js';
 import { useState } from 'react';
 import { useEnquiryCounts, useList, useTodo } from '../../services/reads';
 
-export const TODO = 'todo';
+export const TO_DO = 'todo';
 export const ALL = 'all';
 const OPEN = OPEN_STATUSES.join(',');
 
@@ -25,7 +25,7 @@ function tabsFor(counts, arrivedAt) {
   const severalLabel =
     arrivedAt === OPEN ? 'Open' : several.map((key) => ENQUIRY_STATUSES[key]?.label).join(', ');
   return [
-    tab(TODO, 'To do', [TODO]),
+    tab(TO_DO, 'To do', [TO_DO]),
     ...(several.length > 1 ? [tab(arrivedAt, severalLabel, several)] : []),
     ...statuses.map((status) => tab(status, ENQUIRY_STATUSES[status].label, [status])),
     tab(ALL, 'All', statuses),
@@ -34,7 +34,7 @@ function tabsFor(counts, arrivedAt) {
 
 /** What the Enquiries tab shows. A search looks through everything, and clearing it goes back. */
 export function useEnquiryView(params) {
-  const arrivedAt = known(ENQUIRY_STATUSES, params?.status) || TODO;
+  const arrivedAt = known(ENQUIRY_STATUSES, params?.status) || TO_DO;
   const [browsed, setBrowsed] = useState(arrivedAt);
   const [searched, setSearched] = useState(ALL);
   const [reason, setReason] = useState(known(URGENCY_LABELS, params?.reason));
@@ -47,13 +47,13 @@ export function useEnquiryView(params) {
   const others = useList(
     'enquiries',
     { ...query, status: tab === ALL ? null : tab },
-    { enabled: tab !== TODO },
+    { enabled: tab !== TO_DO },
   );
   const counts = useEnquiryCounts(query);
   const tabs = tabsFor(counts, arrivedAt);
 
   return {
-    list: tab === TODO ? todo : others,
+    list: tab === TO_DO ? todo : others,
     counts,
     tab,
     // All leads during a search, or the chosen chip would be out of sight.
@@ -62,7 +62,7 @@ export function useEnquiryView(params) {
       (q ? setSearched : setBrowsed)(next);
       setReason('');
     },
-    reasons: tab === TODO && reason ? reason.split(',') : [],
+    reasons: tab === TO_DO && reason ? reason.split(',') : [],
     filters,
     setFilters,
     q,
