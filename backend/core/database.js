@@ -8,20 +8,21 @@ import { migrate } from './migrate.js';
 
 const KEPT_STATEMENTS = 500;
 
+export const SQLITE_PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  'secure_delete = ON',
+  'cache_size = -48000',
+];
+
 export const sqliteFile = (dataDir) => join(dataDir, 'bilty.sqlite');
 
 /** Without a data folder, the database lives in memory. */
 function sqliteDialect(dataDir) {
   if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const sqlite = new Sqlite(dataDir ? sqliteFile(dataDir) : ':memory:');
-  const pragmas = [
-    'journal_mode = WAL',
-    'synchronous = FULL',
-    'foreign_keys = ON',
-    'secure_delete = ON',
-    'cache_size = -48000',
-  ];
-  for (const pragma of pragmas) sqlite.pragma(pragma);
+  for (const pragma of SQLITE_PRAGMAS) sqlite.pragma(pragma);
 
   // Kysely prepares every query anew, which costs more than running most of them.
   const statements = new Map();
