@@ -89,3 +89,6 @@ export const sourceSpend = z.object({
   month: z.string('Choose a month').regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Choose a month'),
   amount: f.paise,
 });
+
+/** The form in which a month's spend is entered for every source. */
+export const sourceSpends = z.object({ spends: z.array(sourceSpend) });

@@ -1,1 +1,4 @@
-export const screens = {};
+import { Report } from './Report';
+import { Reports } from './Reports';
+
+export const screens = { Report, Reports };

@@ -1,0 +1,62 @@
+import { dayOf } from '@bilty/domain/days.js';
+import { presetRange, RANGE_PRESETS } from '@bilty/domain/ranges.js';
+import { Chips, Columns, DateInput, FieldFrame, Stack } from '../../components';
+import { useNow } from '../../services/reads';
+
+const CUSTOM = 'custom';
+const USUAL = ['this_month', 'last_month', 'this_year'];
+
+const RANGES = [
+  ...[...new Set([...USUAL, ...Object.keys(RANGE_PRESETS)])].map((value) => ({
+    value,
+    label: RANGE_PRESETS[value].label,
+  })),
+  { value: CUSTOM, label: 'Custom' },
+];
+
+const DAYS = [
+  { value: 'today', label: 'Today' },
+  { value: 'last_month', label: 'End of last month' },
+  { value: CUSTOM, label: 'Custom' },
+];
+
+/** `onChange` gets the parameters that differ. `errors` are by field. */
+export function RangeChoice({ definition: { range: usual, asOfDay }, scope, errors, onChange }) {
+  const today = dayOf(useNow());
+  const chosen = scope.from || scope.to ? CUSTOM : (scope.range ?? usual);
+
+  function choose(range) {
+    if (range === chosen) return;
+    const days = range === CUSTOM && presetRange(chosen in RANGE_PRESETS ? chosen : usual, today);
+    onChange({ range: days ? undefined : range, from: days.from, to: days.to, group: undefined });
+  }
+
+  const dayInput = (name, label) => (
+    <FieldFrame label={label} error={errors?.[name]}>
+      <DateInput
+        label={label}
+        value={scope[name]}
+        invalid={Boolean(errors?.[name])}
+        onChange={(day) => onChange({ [name]: day, group: undefined, ...(asOfDay && { from: day }) })}
+      />
+    </FieldFrame>
+  );
+
+  return (
+    <Stack gap="sm">
+      <Chips
+        label="Range"
+        options={asOfDay ? DAYS : RANGES}
+        limit={USUAL.length}
+        value={chosen}
+        onChange={choose}
+      />
+      {chosen === CUSTOM && (
+        <Columns>
+          {!asOfDay && dayInput('from', 'First day')}
+          {dayInput('to', asOfDay ? 'Owed on' : 'Last day')}
+        </Columns>
+      )}
+    </Stack>
+  );
+}
