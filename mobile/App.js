@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ContactHost, DialogHost, ToastHost } from './src/components';
+import { RemindersHost } from './src/components/RemindersHost';
 import { SessionProvider } from './src/context/SessionContext';
 import { SyncProvider } from './src/context/SyncContext';
 import { Navigation } from './src/navigation/Navigation';
@@ -14,6 +15,7 @@ export default function App() {
           <SessionProvider>
             <SyncProvider>
               <Navigation />
+              <RemindersHost />
               <ContactHost />
               <DialogHost />
               <ToastHost />

@@ -21,3 +21,4 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 // The real icons load their font after the first render, outside any test's `act`.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo-notifications', () => require('./notifications'));

@@ -10,6 +10,7 @@ export const KEYS = {
   drafts: (ownerId) => `bilty:draft:${ownerId}:`,
   receipt: (memberId) => `bilty:receipt:${memberId}`,
   profile: 'bilty:profile',
+  reminders: 'bilty:reminders',
   /** Everything under this can be fetched again, so it is the first to go. */
   caches: 'bilty:cache:',
   cache: (memberId) => `bilty:cache:${memberId}:`,
