@@ -22,6 +22,7 @@ export async function serveWebApp(app, { webDir }) {
   app.setNotFoundHandler((request, reply) => {
     const isScreen = request.method === 'GET' && /^\/app\/[^.?]+(\?|$)/.test(request.url);
     if (!isScreen) throw notFound('address');
-    return reply.sendFile('index.html');
+    // A reply is a thenable: were it returned, Fastify would wait on it again, with more close listeners.
+    reply.sendFile('index.html');
   });
 }
