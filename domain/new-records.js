@@ -61,7 +61,8 @@ const DERIVED = {
   scheduleItems: (item) => ({ day: dayOf(item.at) }),
   quotations: quotationTotals,
   invoices(invoice, business) {
-    const totals = invoiceTotals(invoice, business.stateCode);
+    // An issued invoice keeps its tax split even if the business later moves to another state.
+    const totals = invoiceTotals(invoice, (invoice.frozen?.business ?? business).stateCode);
     return { ...totals, balance: totals.total - invoice.paid };
   },
 };
