@@ -5,7 +5,7 @@ import * as f from './fields.js';
 /** When the thing was done. Work done offline keeps its own time; the default is now. */
 const at = f.instant.optional();
 
-const inventoryLine = z.object({
+export const inventoryLine = z.object({
   room: f.requiredText(40, 'Name the room'),
   item: f.requiredText(80, 'Name the item'),
   qty: f.count(1, 9999),

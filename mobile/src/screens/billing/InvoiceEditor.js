@@ -1,10 +1,10 @@
 import { agreedCharges } from '@bilty/domain/charges.js';
 import { Loaded, Loading, Screen } from '../../components';
+import { RecordPicker } from '../../components/RecordPicker';
 import { useSession } from '../../context/SessionContext';
 import { useList, useRecord } from '../../services/reads';
 import { DraftInvoice } from './DraftInvoice';
 import { IssuedInvoice } from './IssuedInvoice';
-import { RecordPicker } from './RecordPicker';
 
 function JobInvoice({ id, jobId }) {
   const { business } = useSession();

@@ -1,13 +1,13 @@
 import { UNPAID_STATUSES } from '@bilty/domain/statuses.js';
 import { useState } from 'react';
 import { Loaded } from '../../components';
+import { RecordPicker } from '../../components/RecordPicker';
 import { useAction } from '../../hooks';
 import { removeDraft } from '../../services/drafts';
 import { confirmReceipt, useUnconfirmedReceipt } from '../../services/online';
 import { useRecord } from '../../services/reads';
 import { IssuedReceipt } from './IssuedReceipt';
 import { NewReceipt, receiptDraftKey } from './NewReceipt';
-import { RecordPicker } from './RecordPicker';
 import { UnconfirmedReceipt } from './UnconfirmedReceipt';
 
 export function ReceiptForm({ route, navigation }) {

@@ -1,8 +1,11 @@
 import { useState } from 'react';
-import { List, RecordRow, Screen, SearchBox } from '../../components';
-import { useList } from '../../services/reads';
+import { useList } from '../services/reads';
+import { List } from './List';
+import { RecordRow } from './RecordRow';
+import { Screen } from './Screen';
+import { SearchBox } from './SearchBox';
 
-/** A whole screen on which to choose the job or the invoice that a new document belongs to. */
+/** A whole screen on which to choose the record that something new belongs to. */
 export function RecordPicker({ resource, query, title, subtitle, placeholder, empty, onChoose }) {
   const [q, setQ] = useState('');
   const list = useList(resource, { ...query, q });

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, sizes, spacing, tones } from '../constants/theme';
+
+export const calendarTheme = { calendarBackground: colors.surface, weekVerticalMargin: 0 };
+
+export default StyleSheet.create({
+  card: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
+  weekday: { flex: 1 },
+  day: {
+    width: sizes.touch,
+    minHeight: sizes.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.tile,
+  },
+  today: { backgroundColor: tones.green.tint },
+  selected: { backgroundColor: colors.primary },
+  selectedText: { color: colors.onPrimary },
+  dot: { width: 6, height: 6, borderRadius: radii.pill },
+  planned: { backgroundColor: colors.action },
+  overdue: { backgroundColor: colors.danger },
+  selectedDot: { backgroundColor: colors.onPrimary },
+});
