@@ -4,6 +4,9 @@ import { Figure } from './Card';
 import { Columns, Stack } from './Layout';
 import { openFigure } from './openFigure';
 
+// A line must not break between "33" and "quoted".
+const keepCountsWhole = (note) => note.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
+
 /** The server's figures, two to a row, each with its comparison and a tap to its records. */
 export function FigureGrid({ figures }) {
   const navigation = useNavigation();
@@ -18,7 +21,7 @@ export function FigureGrid({ figures }) {
               label={figure.label}
               value={formatCell(figure.kind, figure.value)}
               change={describeChange(figure)}
-              note={figure.note}
+              note={figure.note && keepCountsWhole(figure.note)}
               noteTone={figure.warning ? 'red' : undefined}
               onPress={figure.opens ? () => openFigure(navigation, figure.opens) : undefined}
             />

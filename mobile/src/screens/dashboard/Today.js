@@ -28,23 +28,30 @@ function Appointment({ item }) {
   const navigation = useNavigation();
   const now = useNow();
   const name = customerLabel(item);
+  const detail = item.note ?? routeLabel(item);
   return (
     <Row
       {...TILES[item.type]}
       title={dotted(SCHEDULE_TYPES[item.type], name)}
-      subtitle={item.note ?? dotted(routeLabel(item), item.goodsType)}
-      trailing={
-        <Text variant="label" tone={toMs(item.at) < now ? 'red' : undefined}>
-          {formatTime(item.at)}
-        </Text>
-      }
       onPress={() => openRecord(navigation, 'scheduleItems', item)}
       actions={
         item.customerPhone ? (
-          <IconButton icon="call-outline" label={`Call ${name}`} onPress={() => startCall(item)} />
+          <IconButton
+            icon="call-outline"
+            tone="blue"
+            label={`Call ${name}`}
+            onPress={() => startCall(item)}
+          />
         ) : null
       }
-    />
+    >
+      <Text variant="caption" numberOfLines={2}>
+        <Text variant="label" tone={toMs(item.at) < now ? 'red' : undefined}>
+          {formatTime(item.at)}
+        </Text>
+        {detail ? ` · ${detail}` : null}
+      </Text>
+    </Row>
   );
 }
 
