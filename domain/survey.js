@@ -1,7 +1,7 @@
 /** What a surveyor usually finds in each of `ROOMS`, the bulkiest first. */
 const COMMON_ITEMS = {
   'Living room': [
-    'Sofa, 3 seats',
+    '3-seater sofa',
     'Sofa chair',
     'Centre table',
     'TV',

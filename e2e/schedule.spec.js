@@ -193,3 +193,14 @@ test('a survey that nobody planned makes the enquiry surveyed, and can be correc
   await stored.toMatchObject({ inventory: [{ item: 'TV', qty: 2 }] });
   await expectItems(owner, [{ type: 'survey', done: true }]);
 });
+
+test('the one-tap times of a survey say which of them clash', async ({ page, owner, signIn }) => {
+  await plan(owner, await addCaller(owner, 'Arjun Rao'), atTime(TOMORROW, 11, 30), 'survey');
+  const enquiry = await addCaller(owner, 'Meera Iyer');
+  await plan(owner, enquiry, atTime(TOMORROW, 17), 'survey');
+  await signIn(owner);
+  await page.goto(`/app/enquiry-detail?id=${enquiry.id}`);
+  await button(page, 'Move survey').click();
+  await expect(button(page, /^Tomorrow morning/)).toContainText('Clashes with Arjun Rao');
+  await expect(button(page, /^Tomorrow evening/)).not.toContainText('Clashes');
+});

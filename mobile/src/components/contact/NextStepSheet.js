@@ -1,5 +1,6 @@
 import { formatWhen } from '@bilty/domain/days.js';
 import { SCHEDULE_TYPES } from '@bilty/domain/statuses.js';
+import { useSession } from '../../context/SessionContext';
 import { createRecord, updateRecord } from '../../services/changes';
 import { useMembers, useNow, useRecord } from '../../services/reads';
 import { Button } from '../Button';
@@ -15,6 +16,7 @@ export function NextStepSheet({ about, type, onClose }) {
   const { enquiryId } = about;
   const { record: enquiry } = useRecord('enquiries', enquiryId);
   const assignee = useMembers().find((member) => member.active && member.id === enquiry?.assigneeId);
+  const { member: me } = useSession();
   const items = useOpenItems(enquiryId);
   const now = useNow();
   const planned = items.find((item) => item.type === type);
@@ -32,7 +34,7 @@ export function NextStepSheet({ about, type, onClose }) {
     : 'Decide later';
   return (
     <TimeSheet
-      type={type}
+      item={planned ?? { type, assigneeId: (assignee ?? me).id }}
       title={QUESTIONS[type]}
       subtitle={customerLabel(about)}
       onChoose={plan}

@@ -63,7 +63,7 @@ function Step({ enquiry, item, isLast }) {
       />
       {moving && (
         <TimeSheet
-          type={item.type}
+          item={item}
           title={`Move the ${type.toLowerCase()}`}
           subtitle={customerLabel(enquiry)}
           onChoose={move}

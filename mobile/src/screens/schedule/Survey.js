@@ -41,8 +41,7 @@ function SurveyForm({ enquiry, itemId }) {
   const { value: inventory, onChange } = useController({ control: form.control, name: 'inventory' }).field;
   const rooms = [...new Set([...ROOMS, ...inventory.map((line) => line.room)])].map((name) => ({
     value: name,
-    label: name,
-    count: totalCount(inventory.filter((line) => line.room === name)) || undefined,
+    label: dotted(name, totalCount(inventory.filter((line) => line.room === name))),
   }));
 
   const saveThen = (next) =>
