@@ -60,6 +60,8 @@ export async function buildApp({
     logger,
     trustProxy: settings.trustProxy,
     bodyLimit: MB,
+    // Loading the routes on a busy machine can outlast the default of ten seconds.
+    pluginTimeout: 0,
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler);

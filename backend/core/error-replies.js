@@ -9,7 +9,10 @@ const STORAGE_DOWN =
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
-function refusalFor(error) {
+function refusalFor(error, ctx) {
+  // A 404 would pass for a refusal, and sending the write afresh would bring the record back.
+  if (error.code === 'not_found' && ctx?.idempotency?.repeated)
+    return conflict('This was saved, and has been deleted since', 'deleted_since');
   if (error instanceof Refusal) return error;
   if (error.validation) {
     if (error.validationContext === 'params') return notFound('record');
@@ -33,7 +36,7 @@ function refusalFor(error) {
 }
 
 export function replyWithError(error, request, reply) {
-  const { statusCode, code, message, fields } = refusalFor(error);
+  const { statusCode, code, message, fields } = refusalFor(error, request.ctx);
   if (statusCode >= 500) {
     // The route's pattern and the stack only: URLs and database errors' details quote customers' data.
     request.log.error(

@@ -46,7 +46,10 @@ export async function write(ctx, work) {
         .executeTakeFirst();
       if (!business) throw unauthorized();
       const earlier = ctx.idempotency && (await earlierResult(db, businessId, ctx.idempotency));
-      if (earlier) throw earlier;
+      if (earlier) {
+        ctx.idempotency.repeated = true;
+        throw earlier;
+      }
 
       const now = ctx.clock.now();
       const outcome = await work({ ...ctx, ...noted, db, business, now });

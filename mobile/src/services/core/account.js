@@ -41,11 +41,12 @@ export async function openAccount({ client, memberId, profile: known, onProfile,
       return call(fileRequest('/media', await files.part(memberId, id, body.type), { key: id }));
     try {
       const answer = await call({ ...requestFor(change), headers: { 'Idempotency-Key': key } });
-      if (kind !== 'remove' && resource !== 'business') take(resource, answer);
+      if (kind === 'remove') store.forget(resource, id);
+      else if (resource !== 'business') take(resource, answer);
     } catch (error) {
-      if (kind !== 'remove' || error.code !== 'not_found') throw error;
+      if (error.code !== 'deleted_since' && (kind !== 'remove' || error.code !== 'not_found')) throw error;
+      store.forget(resource, id);
     }
-    if (kind === 'remove') store.forget(resource, id);
   }
 
   const onGone = (gone) =>

@@ -1,6 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
 import { KEYS } from './disk.js';
-import { errorFor, noAnswer, signedOut } from './errors.js';
+import { errorFor, noAnswer, signedOut, storageFull } from './errors.js';
 import { createSignal } from './signal.js';
 
 export const TIMEOUTS = { check: 8_000, usual: 20_000, file: 180_000 };
@@ -42,7 +42,8 @@ export function createClient({ http, disk, lock, now, serverUrl, onRefused }) {
     const { sub: userId, memberId, exp } = jwtDecode(accessToken);
     const expiresAt = exp * 1000 > now() ? exp * 1000 : null;
     const tokens = { accessToken, refreshToken, userId, memberId, expiresAt };
-    await disk.keep(KEYS.tokens, tokens);
+    // This is no refusal of the call that needed the tokens: an earlier try of it may have been applied.
+    await disk.keep(KEYS.tokens, tokens).catch(() => Promise.reject(storageFull({ temporary: true })));
     return tokens;
   }
 

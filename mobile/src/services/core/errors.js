@@ -16,10 +16,11 @@ export const noAnswer = () =>
 export const signedOut = () =>
   new AppError({ code: 'signed_out', message: 'Sign in again.', temporary: true });
 
-export const storageFull = () =>
+export const storageFull = ({ temporary } = {}) =>
   new AppError({
     code: 'storage',
     message: 'This could not be saved on the phone. Free some space and try again.',
+    temporary,
   });
 
 /** What an error status means. A refusal counts only when it is the API's own and not a proxy's or a hotspot's. */
