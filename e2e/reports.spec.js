@@ -124,7 +124,7 @@ test('a debtor is called, reminded and sent a statement', async ({ page, context
   );
 
   await page.goto('/app/report?type=customers');
-  await button(page, /^Kavita Nair ₹/).click();
+  await button(page, /^Kavita Nair .*₹1,360/).click();
   await expect(heading(page, 'Statement of account')).toBeVisible();
   const { text } = await printedBy(page, () => button(page, 'Share PDF').click());
   expect(text).toContain('Customer: Kavita Nair');

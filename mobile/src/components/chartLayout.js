@@ -12,7 +12,7 @@ const PLOT_HEIGHT = 120;
 const WIDEST_BAR = 44;
 const LYING_BAR = 16;
 
-export const textWidth = (text) => text.length * LETTER;
+const textWidth = (text) => text.length * LETTER;
 
 const widest = (texts) => Math.max(0, ...texts.map(textWidth));
 const valuesOf = (points) => points.flatMap(({ bars }) => bars.map(({ value }) => value));
@@ -28,14 +28,14 @@ function shortened(text, room) {
 
 /** A top for the axis whose half is a round number too. */
 function roundTop(most) {
-  const unit = 10 ** Math.floor(Math.log10(Math.max(most / 2, 1)));
+  const unit = Math.ceil(10 ** Math.floor(Math.log10(Math.max(most / 2, 1))) / 2);
   return Math.ceil(most / 2 / unit) * unit * 2;
 }
 
 function trend({ kind, series, points }, width) {
   const values = valuesOf(points);
   const written = (value) => formatOnChart(kind, value);
-  const valuesFit = widest(values.map(written)) + 2 <= width / values.length;
+  const valuesFit = widest(values.map(written)) + 4 <= width / values.length;
   const most = valuesFit ? Math.max(...values) : roundTop(Math.max(...values));
   const ticks = valuesFit ? [0] : [0, most / 2, most];
   const left = valuesFit ? 0 : widest(ticks.map(written)) + GAP;

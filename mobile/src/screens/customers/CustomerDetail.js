@@ -85,7 +85,14 @@ function Customer({ navigation, customer }) {
   return (
     <Screen
       title={name}
-      menu={[isOwner && { icon: 'trash-outline', tone: 'red', title: 'Delete customer', onPress: remove }]}
+      menu={[
+        isOwner && {
+          icon: 'document-text-outline',
+          title: 'Statement of account',
+          onPress: () => navigation.push('Report', { type: 'statement', customerId: id }),
+        },
+        isOwner && { icon: 'trash-outline', tone: 'red', title: 'Delete customer', onPress: remove },
+      ]}
       onRefresh={jobs.refresh}
       footer={
         <Columns>

@@ -4,7 +4,7 @@ import { Chips, Columns, DateInput, FieldFrame, Stack } from '../../components';
 import { useNow } from '../../services/reads';
 
 const CUSTOM = 'custom';
-const USUAL = ['this_month', 'last_month', 'this_year'];
+const USUAL = ['this_month', 'last_month'];
 
 const RANGES = [
   ...[...new Set([...USUAL, ...Object.keys(RANGE_PRESETS)])].map((value) => ({
@@ -47,7 +47,8 @@ export function RangeChoice({ definition: { range: usual, asOfDay }, scope, erro
       <Chips
         label="Range"
         options={asOfDay ? DAYS : RANGES}
-        limit={USUAL.length}
+        scroll
+        limit={asOfDay ? DAYS.length : USUAL.length}
         value={chosen}
         onChange={choose}
       />

@@ -21,17 +21,19 @@ function Findings({ report, onOpen, onChange, onSort, onPage }) {
   const { type, range, group, chart } = report;
   // A past day's balance may have been paid since, so nobody is chased for it.
   const chases = type === 'outstanding' && range.to >= dayOf(report.asOf);
+  const chartsPeriods = chart?.shape === 'trend';
+  const grouping = group && (
+    <Chips
+      label="Group by"
+      options={groupsFor(range).map((value) => ({ value, label: GROUPS[value] }))}
+      value={group}
+      onChange={(chosen) => onChange({ group: chosen })}
+    />
+  );
   return (
     <>
       <FigureGrid figures={report.figures} />
-      {group && (
-        <Chips
-          label="Group by"
-          options={groupsFor(range).map((value) => ({ value, label: GROUPS[value] }))}
-          value={group}
-          onChange={(chosen) => onChange({ group: chosen })}
-        />
-      )}
+      {chartsPeriods && grouping}
       {chart && <Chart chart={chart} onOpen={onOpen} />}
       <ReportTable
         title={report.tableTitle}
@@ -40,6 +42,7 @@ function Findings({ report, onOpen, onChange, onSort, onPage }) {
         {...{ onOpen, onSort, onPage }}
       />
       {type === 'sources' && isOwner && <SourceSpend />}
+      {!chartsPeriods && grouping}
       {report.tables
         .filter(({ rows }) => rows.length > 0)
         .map((table) => (

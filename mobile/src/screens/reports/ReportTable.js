@@ -30,7 +30,7 @@ function Headings({ columns, sort, onSort }) {
                   direction && styles.bold,
                 ]}
               >
-                {direction ? `${label} ${direction.arrow}` : label}
+                {direction ? `${label}\u00a0${direction.arrow}` : label}
               </Text>
             </Heading>
           </View>

@@ -12,24 +12,31 @@ const longest = (texts) => Math.max(...texts.map((text) => text.length));
 /** Rows are drawn one by one, so their columns line up only on widths worked out beforehand. */
 function widthOf({ key, kind, label }, rows, fontScale) {
   const letters = Math.min(longest(rows.map((row) => formatCell(kind, row[key]))), LONGEST_TEXT);
-  const heading = longest(label.split(' ')) * HEADING_LETTER;
+  const heading = (longest(label.split(' ')) + 1) * HEADING_LETTER;
   return Math.max(Math.max(letters * LETTER, heading) * fontScale + PADDING, NARROWEST);
 }
 
+const widthOfAll = (columns) => sum(columns.map(({ width }) => width));
+
 /**
- * The columns to show in `room`, each with its `flex` style: all of them where they fit or `everything`
- * is asked for, and else the brief ones, whose words wrap so that no amount does.
+ * The columns to show in `room`, each with its `flex` style: the brief ones and as many more as fit,
+ * or `everything`. Words wrap so that no amount does.
  */
 export function layOutTable({ columns, rows, totals }, { room, fontScale, everything }) {
   const sized = columns.map((column) => ({
     ...column,
     width: widthOf(column, [...rows, totals], fontScale),
   }));
-  const needed = sum(sized.map(({ width }) => width));
-  const cramped = needed > room;
-  const shown = sized.filter(({ brief }, index) => !cramped || everything || brief || index === 0);
+  const needed = widthOfAll(sized);
+  const kept = new Set(sized.filter(({ brief }, index) => brief || index === 0));
+  for (const column of sized) {
+    if (kept.has(column)) continue;
+    if (widthOfAll([...kept, column]) > room) break;
+    kept.add(column);
+  }
+  const shown = sized.filter((column) => everything || kept.has(column));
   return {
-    hasMore: cramped && sized.slice(1).some(({ brief }) => !brief),
+    hasMore: kept.size < sized.length,
     width: everything ? Math.max(needed, room) : room,
     columns: shown.map(({ width, ...column }) => ({
       ...column,
