@@ -4,8 +4,7 @@ import { openRecord } from './RecordRow';
 const OPENERS = {
   list: (navigation, { resource, title, filters, sum }) =>
     navigation.navigate('Records', { ...filters, resource, title, ...(sum && { sum }) }),
-  todo: (navigation, { filters }) =>
-    navigation.navigate('Tabs', { screen: 'Enquiries', params: filters }, { pop: true }),
+  todo: (navigation, { filters }) => navigation.navigate('Tabs', { screen: 'Enquiries', params: filters }),
   record: (navigation, { resource, id }) => openRecord(navigation, resource, { id }),
   // Pushed, so that Back from a report opened by another returns to the first.
   report: (navigation, { type, query }) =>
