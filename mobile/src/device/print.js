@@ -3,8 +3,10 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { A4 } from '../constants/paper.js';
 import { offerFile, outgoingFile } from './files.js';
 
-async function makePdf({ name, html }) {
-  const { width, height, margin } = A4;
+async function makePdf({ name, html, landscape }) {
+  const { margin } = A4;
+  // The sides are swapped here because Android compares the `orientation` option by identity, and misses it.
+  const [width, height] = landscape ? [A4.height, A4.width] : [A4.width, A4.height];
   const { uri } = await printToFileAsync({
     html,
     width,

@@ -60,6 +60,11 @@ test('a PDF is A4, is named after its number, and can be shared again', async ()
   ]);
 });
 
+test('a landscape page is A4 on its side', async () => {
+  await sharePdf({ name: 'GST', html: '', landscape: true });
+  expect(printToFileAsync).toHaveBeenLastCalledWith(expect.objectContaining({ width: 842, height: 595 }));
+});
+
 test('closing the preview is no failure, but a broken one is', async () => {
   const page = { name: 'Quotation DRAFT', html: '' };
   printAsync.mockRejectedValueOnce({ code: 'ERR_PRINT_INCOMPLETE' });

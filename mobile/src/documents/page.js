@@ -39,11 +39,11 @@ const sheet = (page, copy) => html`
 `;
 
 /**
- * The A4 frame of every PDF. Gives `{name, html}`, which device/print.js takes.
+ * The A4 frame of every PDF. Gives `{name, html, landscape}`, which device/print.js takes.
  *
  * `page` holds `business`, `title` and `body` (made with `html` and parts.js), and may hold `logo` (a data
  * URI), `number`, `subtitle`, `mark` ("DRAFT"), `copies` (a label for each repeat), `styles` (made with
- * `css`) and `name`, the file's name without ".pdf", which is otherwise the number.
+ * `css`), `landscape` and `name`, the file's name without ".pdf", which is otherwise the number.
  */
 export function printedPage(page) {
   const name = page.name ?? page.number ?? joined([page.title, page.mark], ' ');
@@ -58,7 +58,7 @@ export function printedPage(page) {
         />
         <title>${name}</title>
         <style>
-          ${[pageStyles, page.styles]}
+          ${[pageStyles(page), page.styles]}
         </style>
       </head>
       <body>
@@ -66,5 +66,5 @@ export function printedPage(page) {
         ${(page.copies ?? [null]).map((copy) => sheet(page, copy))}
       </body>
     </html>`;
-  return { name, html: String(source) };
+  return { name, html: String(source), landscape: page.landscape };
 }

@@ -3,9 +3,9 @@ import { colors } from '../constants/theme.js';
 import { css } from './markup.js';
 
 // Rules and weight carry the design, not fills: most of these pages meet a black-and-white printer.
-export const pageStyles = css`
+export const pageStyles = ({ landscape }) => css`
   @page {
-    size: A4;
+    size: A4 ${landscape ? 'landscape' : 'portrait'};
     margin: ${A4.margin}pt;
     /* Filling a margin box also keeps the browser's own date and address off that edge. */
     @top-left {
