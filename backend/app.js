@@ -15,6 +15,7 @@ import { guardRoutes } from './core/guard.js';
 import { openMediaStore } from './core/media-store.js';
 import { describeApi } from './core/openapi.js';
 import { loadSecret } from './core/signing.js';
+import { takeTurns } from './core/turns.js';
 import { serveWebApp } from './core/web-app.js';
 
 const MB = 1024 * 1024;
@@ -68,6 +69,7 @@ export async function buildApp({
   app.setSerializerCompiler(checkReplies ? serializerCompiler : () => JSON.stringify);
   app.setErrorHandler(replyWithError);
   acceptEmptyJson(app);
+  takeTurns(app);
 
   const secret = await loadSecret(db);
   // The guard checks expiry against the server's one clock.
@@ -82,6 +84,8 @@ export async function buildApp({
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 4096,
+    // Up to this size, handing the work to another thread costs more than doing it.
+    syncThreshold: 256 * 1024,
     zlibOptions: { level: 2 },
     globalDecompression: false,
   });

@@ -1,48 +1,10 @@
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
-import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { decodingPlugin } from './columns.js';
 import { migrate } from './migrate.js';
+import { sqliteDialect } from './sqlite.js';
 
-const KEPT_STATEMENTS = 500;
-
-export const SQLITE_PRAGMAS = [
-  'journal_mode = WAL',
-  'synchronous = FULL',
-  'foreign_keys = ON',
-  'secure_delete = ON',
-  'cache_size = -48000',
-];
-
-export const sqliteFile = (dataDir) => join(dataDir, 'bilty.sqlite');
-
-/** Without a data folder, the database lives in memory. */
-function sqliteDialect(dataDir) {
-  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const sqlite = new Sqlite(dataDir ? sqliteFile(dataDir) : ':memory:');
-  for (const pragma of SQLITE_PRAGMAS) sqlite.pragma(pragma);
-
-  // Kysely prepares every query anew, which costs more than running most of them.
-  const statements = new Map();
-  function prepare(text) {
-    if (!statements.has(text)) {
-      if (statements.size >= KEPT_STATEMENTS) statements.delete(statements.keys().next().value);
-      statements.set(text, sqlite.prepare(text));
-    }
-    return statements.get(text);
-  }
-  return new SqliteDialect({
-    database: {
-      prepare,
-      close: () => sqlite.close(),
-      get inTransaction() {
-        return sqlite.inTransaction;
-      },
-    },
-  });
-}
+export { sqliteFile } from './sqlite.js';
 
 function postgresDialect(connectionString) {
   // Amounts and their sums stay far below 2^53.

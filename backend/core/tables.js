@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { openDatabase } from './database.js';
 
-const BATCH = 500;
+const BATCH = 200;
 
 async function readLayout() {
   const db = await openDatabase({});

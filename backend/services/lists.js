@@ -29,17 +29,25 @@ export const recordsOfPage = (ctx, resource, page) =>
     resource,
   );
 
+/** A query for the rows that meet the conditions and follow a cursor, if there is one. */
+function rowsAfter(ctx, resource, conditions, cursor) {
+  const { field, direction } = RESOURCES[resource].order;
+  return rowsWhere(ctx, resource, conditions).$if(Boolean(cursor), (rows) =>
+    rows.where((eb) =>
+      eb(
+        eb.refTuple(`r.${field}`, 'r.id'),
+        direction === 'asc' ? '>' : '<',
+        eb.tuple(...fromCursor(cursor, 1)),
+      ),
+    ),
+  );
+}
+
 /** The first `limit` records that meet the conditions, in the resource's order. */
 export async function firstRecords(ctx, resource, conditions, { limit, cursor }) {
   const { field, direction } = RESOURCES[resource].order;
   const ordered = (query) => query.orderBy(`r.${field}`, direction).orderBy('r.id', direction);
-  let page = ordered(rowsWhere(ctx, resource, conditions).select('r.id')).limit(sql.lit(limit));
-  if (cursor) {
-    const place = fromCursor(cursor, 1);
-    page = page.where((eb) =>
-      eb(eb.refTuple(`r.${field}`, 'r.id'), direction === 'asc' ? '>' : '<', eb.tuple(...place)),
-    );
-  }
+  const page = ordered(rowsAfter(ctx, resource, conditions, cursor).select('r.id')).limit(sql.lit(limit));
   return asRecords(ctx, resource, await ordered(recordsOfPage(ctx, resource, page)).execute());
 }
 
@@ -48,7 +56,7 @@ export async function pageOf(records, { limit, cursor }, { placeOf, count }) {
   const items = records.slice(0, limit);
   const more = records.length > limit;
   const page = { items, nextCursor: more ? toCursor(placeOf(items.at(-1))) : null };
-  if (!cursor) page.total = more ? await count() : items.length;
+  if (!cursor) page.total = more ? await count(page.nextCursor) : items.length;
   return page;
 }
 
@@ -61,7 +69,11 @@ export async function listRecords(ctx, resource, query) {
   const records = await firstRecords(ctx, resource, conditions, { ...query, limit: query.limit + 1 });
   const page = await pageOf(records, query, {
     placeOf: (record) => [toMs(record[order.field]), record.id],
-    count: () => countRows(rowsWhere(ctx, resource, conditions)),
+    // A search has already read every row up to the cursor, which may be most of them.
+    count: async (cursor) =>
+      query.q
+        ? query.limit + (await countRows(rowsAfter(ctx, resource, conditions, cursor)))
+        : countRows(rowsWhere(ctx, resource, conditions)),
   });
   if (sums && query.sums === 'true' && !query.cursor && isOwner(ctx)) {
     page.sums = await rowsWhere(ctx, resource, conditions)
