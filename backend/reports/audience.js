@@ -6,5 +6,8 @@ import { isOwner } from '../core/guard.js';
  */
 export const permitted = (ctx, parts) => parts.filter(({ kind }) => kind !== 'money' || isOwner(ctx));
 
-export const cellsOf = (columns, values) =>
-  Object.fromEntries(columns.flatMap(({ key }) => (key in values ? [[key, values[key]]] : [])));
+export function cellsOf(columns, values) {
+  const cells = {};
+  for (const { key } of columns) if (key in values) cells[key] = values[key];
+  return cells;
+}

@@ -1,11 +1,10 @@
 import { dayOf, toIso } from '#domain/days.js';
-import { formatMoneyBrief, groupDigits } from '#domain/money.js';
+import { formatMoneyBrief } from '#domain/money.js';
 import { presetRange, rangeAround, shift } from '#domain/ranges.js';
+import { attentionTo, stagesNote, todoAttention } from '#domain/reports/attention.js';
 import { AGES } from '#domain/reports/catalogue.js';
-import { countOf } from '#domain/reports/cells.js';
 import { listConditions } from '#domain/resources.js';
 import { ENQUIRY_STATUSES, OPEN_STATUSES } from '#domain/statuses.js';
-import { URGENCY_LABELS } from '#domain/urgency.js';
 import { inSnapshot } from '../core/database.js';
 import { isOwner } from '../core/guard.js';
 import { rowsOf } from '../core/where.js';
@@ -14,7 +13,15 @@ import { countReasons } from '../services/todo.js';
 import { cellsOf, permitted } from './audience.js';
 import { dueFilters, overdueFilters } from './parts/dues.js';
 import * as lists from './parts/lists.js';
-import { BOOKED, COLLECTED, CONVERSION, conversionFigure, REVENUE, TO_INVOICE } from './parts/measures.js';
+import {
+  BOOKED,
+  COLLECTED,
+  CONVERSION,
+  conversionFigure,
+  REVENUE,
+  revenueNote,
+  TO_INVOICE,
+} from './parts/measures.js';
 import { byPeriod, byValue, rankingOf, trendChart } from './parts/slices.js';
 import { adding, counting, figureOf, only, tally, tallyAndCompare } from './parts/tally.js';
 import { comparisonOf } from './scope.js';
@@ -47,7 +54,7 @@ async function pipelineOf(ctx, { memberId }) {
     ctx,
     Object.entries(STAGE_MEASURES).map(([key, { kind }]) => ({ key, kind })),
   );
-  const note = stages.map(({ id, values }) => `${groupDigits(values.count)} ${id}`).join(' · ');
+  const note = stagesNote(stages.map(({ id, values }) => ({ key: id, count: values.count })));
   return {
     openEnquiries: memberId ? await countIn(ctx, everyones) : open.values.count,
     figure: figureOf(open, 'count', { key: 'open', note, ...(memberId && { label: 'My open enquiries' }) }),
@@ -86,25 +93,12 @@ async function duesOf(ctx, { today }) {
 async function attentionOf(ctx, { memberId }, overdueInvoices) {
   const own = lists.asParameters({ assigneeId: memberId });
   const reasons = await countReasons(ctx, own);
-  const onTodo = (reason, nouns, state) => {
-    const opens = { kind: 'todo', title: URGENCY_LABELS[reason], filters: { ...own, reason } };
-    return [reason, reasons[reason], nouns, state, opens];
-  };
   const toInvoice = lists.list('jobs', 'Delivered, not invoiced', TO_INVOICE);
   return [
-    onTodo('overdue', ['follow-up'], 'overdue'),
-    onTodo('not_contacted', ['enquiry', 'enquiries'], 'not contacted'),
-    onTodo('expiring', ['quotation'], 'about to expire'),
-    ['not_invoiced', await countIn(ctx, toInvoice), ['job'], 'delivered, not invoiced', toInvoice],
-    ['overdue_invoices', overdueInvoices.value, ['invoice'], 'overdue', overdueInvoices.opens],
-  ]
-    .filter(([, count]) => count > 0)
-    .map(([key, count, nouns, state, opens]) => ({
-      key,
-      count,
-      text: `${countOf(count, ...nouns)} ${state}`,
-      opens,
-    }));
+    ...todoAttention(reasons, own),
+    ...attentionTo('not_invoiced', await countIn(ctx, toInvoice), toInvoice),
+    ...attentionTo('overdue_invoices', overdueInvoices.value, overdueInvoices.opens),
+  ];
 }
 
 async function movesOf(ctx, { today }) {
@@ -136,7 +130,6 @@ async function moneyOf(ctx, scope, dues) {
   const title = 'Revenue and collections by month';
   const billed = await monthlyChart(ctx, scope, title, lists.billedInvoices, only(REVENUE, ['total']));
   const paid = await monthlyChart(ctx, scope, title, lists.collectedReceipts, COLLECTED);
-  const { taxable, tax } = revenue.values;
   return {
     totals: {
       unpaidTotal: dues.figure.value,
@@ -147,7 +140,7 @@ async function moneyOf(ctx, scope, dues) {
     revenue: figureOf(revenue, 'total', {
       key: 'revenue',
       label: 'Revenue this month',
-      note: `${formatMoneyBrief(taxable)} + ${formatMoneyBrief(tax)} GST`,
+      note: revenueNote(revenue.values),
     }),
     collected: figureOf(collected, 'total', { key: 'collected', label: 'Collected this month' }),
     booked: figureOf(await thisMonth(ctx, scope, lists.bookedJobs, BOOKED), 'booked'),

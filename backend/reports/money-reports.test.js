@@ -28,6 +28,7 @@ onEachEngine('Financial reports', (backend) => {
       count: 2,
       taxable: 400_000,
       tax: 72_000,
+      roundOff: 0,
       total: 472_000,
       paid: 472_000,
       balance: 0,
@@ -38,6 +39,18 @@ onEachEngine('Financial reports', (backend) => {
       lines.map((line) => line[headings.indexOf('Total')]),
       ['2360.00', '2360.00'],
     );
+  });
+
+  it('give the same GST in revenue as in the GST report, and show the round-off apart', async () => {
+    await work.issueInvoice(owner, {
+      items: [{ desc: 'Transport', qty: 1, rate: 100_100 }],
+      discount: 0,
+      taxPct: 5,
+    });
+    const { totals, rows, figures } = await report('revenue');
+    const { cgst, sgst } = (await report('gst')).totals;
+    assert.deepEqual([totals.tax, rows[0].tax, cgst + sgst], [5006, 5006, 5006]);
+    assert.equal(figures[0].note, '₹1,001 + ₹50.06 GST − ₹0.01 round-off');
   });
 
   it('count 23:50 IST on the 31st in that month, and 00:30 IST on 1 January in the new year', async () => {

@@ -44,7 +44,9 @@ async function present(ctx, table, page) {
       brief,
       sortable,
     })),
-    rows: rows.map((row) => ({ id: row.id, ...cellsOf(table.columns, row), opens: row.opens })),
+    rows: rows.map((row) =>
+      Object.assign(cellsOf(table.columns, row), { id: row.id, opens: table.opens?.(row) ?? row.opens }),
+    ),
     totals: { ...cellsOf(table.columns, table.totals), ...table.counts },
   };
 }

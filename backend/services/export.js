@@ -7,7 +7,8 @@ import { rowsOf } from '../core/where.js';
 const words = (text) => new Set(text.split(/\s+/));
 
 /** The server's own bookkeeping, which means nothing outside it. */
-const LEFT_OUT = words('idempotencyKeys removals businessId revision search authUserId importKey');
+const LEFT_OUT = words(`idempotencyKeys removals businessId revision search authUserId importKey wonPrice
+  invoiceDay invoiceDueDate`);
 const AMOUNTS = words(`rate discount subtotal taxable tax cgst sgst igst roundOff total paid balance amount
   quotedTotal agreedAmount billed declaredValue freight invoiceTotal balanceAfter`);
 

@@ -108,7 +108,11 @@ export const acceptQuotation = (ctx, id, details) =>
       quotationId: id,
       agreedAmount: quotation.total,
     };
-    await winEnquiry(tx, enquiry, { quotedTotal: quotation.total, quoteValidUntil: null });
+    await winEnquiry(tx, enquiry, {
+      quotedTotal: quotation.total,
+      wonPrice: quotation.taxable,
+      quoteValidUntil: null,
+    });
     await bookJob(tx, job);
     return job.id;
   });

@@ -37,6 +37,8 @@ export const issueReceipt = (ctx, body) =>
       date,
       jobId: invoice.jobId,
       invoiceNumber: invoice.number,
+      invoiceDay: invoice.issuedDay,
+      invoiceDueDate: invoice.dueDate,
       number: await takeNumber(tx, 'rc'),
       status: 'issued',
       createdBy: tx.member.id,

@@ -18,11 +18,8 @@ export const overdueFilters = (day) => ({ dueTo: addDays(day, -1) });
 export function owedOn(ctx, day, { customerId }) {
   const unpaid = rowsOfList(ctx, narrowed(unpaidInvoices({ customerId }), { to: day }));
   const paidSince = rowsOfList(ctx, collectedReceipts({ range: { from: addDays(day, 1) }, customerId }))
-    .innerJoin('invoices as i', (join) =>
-      join.onRef('i.businessId', '=', 'r.businessId').onRef('i.id', '=', 'r.invoiceId'),
-    )
-    .where('i.issuedDay', '<=', day)
-    .select(['i.id', 'i.customerId', 'i.dueDate', 'r.amount as balance']);
+    .where('r.invoiceDay', '<=', day)
+    .select(['r.invoiceId as id', 'r.customerId', 'r.invoiceDueDate as dueDate', 'r.amount as balance']);
   const owed = unpaid.select(['r.id', 'r.customerId', 'r.dueDate', 'r.balance']).unionAll(paidSince);
   return ctx.db.selectFrom(owed.as('owed'));
 }

@@ -1,4 +1,4 @@
-import { groupDigits } from '#domain/money.js';
+import { formatMoneyBrief, groupDigits } from '#domain/money.js';
 import { percentOf } from '#domain/reports/cells.js';
 import { OPEN_STATUSES } from '#domain/statuses.js';
 import { LIVE_JOB_STATUSES } from './lists.js';
@@ -34,8 +34,14 @@ export const conversionFigure = (enquiries) =>
 export const REVENUE = {
   total: adding('Revenue', 'total'),
   taxable: adding('Before GST', 'taxable'),
-  tax: deriving('GST', 'money', ({ total, taxable }) => total - taxable),
+  roundOff: adding('Round-off', 'roundOff'),
+  tax: deriving('GST', 'money', ({ total, taxable, roundOff }) => total - taxable - roundOff),
 };
+
+/** What revenue is made of, adding up to it. */
+export const revenueNote = ({ taxable, tax, roundOff }) =>
+  `${formatMoneyBrief(taxable)} + ${formatMoneyBrief(tax)} GST` +
+  (roundOff ? ` ${roundOff < 0 ? '−' : '+'} ${formatMoneyBrief(Math.abs(roundOff))} round-off` : '');
 
 export const COLLECTED = { total: adding('Collected', 'amount') };
 

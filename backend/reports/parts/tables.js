@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import quickselect from 'quickselect';
 import { inChunks } from '../../core/where.js';
 import { joinCustomer, rowsWhere } from '../../services/reading.js';
 import { DAY_COLUMNS, record, rowsOfList } from './lists.js';
@@ -7,7 +8,7 @@ import { DAY_COLUMNS, record, rowsOfList } from './lists.js';
  * A table is `{title, columns, totals, counts, rowCount, sort, pick, fill}`. `pick(ctx, page)` chooses
  * rows in order and as cheaply as it can; `fill(ctx, picked)` reads the rest of them. The screen fills
  * one page, and a CSV one batch after another. `totals` go by column, and `counts` are further totals
- * that hold no money.
+ * that hold no money. A tap on a row goes to its `opens`, or to the table's `opens(row)`.
  */
 
 export const column = (key, label, kind, more) => ({
@@ -23,23 +24,20 @@ export const descending = (key) => ({ key, direction: 'desc' });
 
 const folded = (value) => (typeof value === 'string' ? value.toLowerCase() : value);
 
-function inOrder(rows, { key, direction }) {
+/** The first `count` rows in order, found without sorting the rest. */
+function firstInOrder(rows, { key, direction }, count) {
   const sign = direction === 'asc' ? 1 : -1;
-  return rows.toSorted((first, second) => {
-    const a = folded(first[key]);
-    const b = folded(second[key]);
-    if (a === b) return first.id < second.id ? -1 : 1;
+  function compare({ value: a, row: first }, { value: b, row: second }) {
+    if (a === b) return first === second ? 0 : first.id < second.id ? -1 : 1;
     if (a === null || b === null) return a === null ? 1 : -1;
     return a < b ? -sign : sign;
-  });
-}
-
-/** The rows that can be among the first `count` by a number, found without sorting them all. */
-function contenders(rows, { key, direction }, count) {
-  if (count >= rows.length || !rows.every((row) => typeof row[key] === 'number')) return rows;
-  const sign = direction === 'asc' ? 1 : -1;
-  const last = Float64Array.from(rows.map((row) => sign * row[key])).sort()[count - 1];
-  return rows.filter((row) => sign * row[key] <= last);
+  }
+  const entries = rows.map((row) => ({ value: folded(row[key]), row }));
+  if (count < entries.length) quickselect(entries, count, 0, entries.length - 1, compare);
+  return entries
+    .slice(0, count)
+    .sort(compare)
+    .map(({ row }) => row);
 }
 
 export async function filledInChunks(ctx, fill, picked) {
@@ -58,21 +56,18 @@ export const rowsTable = ({ rows, columns, sort = null, fill = (_ctx, picked) =>
   async pick(ctx, { sort: wanted, offset = 0, limit = Infinity }) {
     const lacksKey = wanted && rows.length > 0 && !(wanted.key in rows[0]);
     const all = lacksKey ? await filledInChunks(ctx, fill, rows) : rows;
-    return (wanted ? inOrder(contenders(all, wanted, offset + limit), wanted) : all).slice(
-      offset,
-      offset + limit,
-    );
+    return (wanted ? firstInOrder(all, wanted, offset + limit) : all).slice(offset, offset + limit);
   },
 });
 
 /** A `fill` that adds to each row what `select` reads of its record `r` and that record's customer `c`. */
-export const fillingFrom = (resource, select, finish) => async (ctx, picked) => {
+export const fillingFrom = (resource, select) => async (ctx, picked) => {
   const ids = picked.map(({ id }) => id);
   const found = await joinCustomer(rowsWhere(ctx, resource, [['id', 'in', ids]]), resource)
     .select(['r.id', ...select])
     .execute();
   const byId = new Map(found.map((row) => [row.id, row]));
-  return picked.map((row) => finish({ ...row, ...byId.get(row.id) }));
+  return picked.map((row) => Object.assign(byId.get(row.id) ?? {}, row));
 };
 
 const CUSTOMER_NAME = sql`coalesce(c."name", c."phone", 'Deleted customer')`;
@@ -83,6 +78,7 @@ export const customerColumn = (more) =>
   column('customer', 'Customer', 'text', { from: CUSTOMER_NAME, joined: true, brief: true, ...more });
 
 export const routeColumn = column('route', 'Route', 'text', {
+  brief: true,
   from: sql`case when coalesce(r."fromCity", r."toCity") is not null
     then coalesce(r."fromCity", '?') || ' → ' || coalesce(r."toCity", '?') end`,
 });
@@ -105,6 +101,10 @@ export function recordTable({ list, values }, { columns, ...table }) {
   const { resource } = list;
   const sourceOf = ({ key, from }) => from ?? sql.ref(`r.${key === 'date' ? DAY_COLUMNS[resource] : key}`);
   const shown = columns.filter(({ show }) => show);
+  const read = fillingFrom(
+    resource,
+    columns.map((each) => sourceOf(each).as(each.key)),
+  );
 
   function sorted(query, { key, direction }) {
     const by = columns.find((candidate) => candidate.key === key);
@@ -126,14 +126,12 @@ export function recordTable({ list, values }, { columns, ...table }) {
       sorted(rowsOfList(ctx, list).select('r.id'), sort)
         .$if(limit !== undefined, (query) => query.limit(sql.lit(limit)).offset(offset))
         .execute(),
-    fill: fillingFrom(
-      resource,
-      columns.map((each) => sourceOf(each).as(each.key)),
-      (row) => {
-        for (const { key, show } of shown) row[key] = show(row[key]);
-        return { ...row, opens: record(resource, row.id) };
-      },
-    ),
+    async fill(ctx, picked) {
+      const rows = await read(ctx, picked);
+      for (const { key, show } of shown) for (const row of rows) row[key] = show(row[key]);
+      return rows;
+    },
+    opens: ({ id }) => record(resource, id),
     ...table,
   };
 }

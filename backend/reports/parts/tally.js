@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
+import quickselect from 'quickselect';
 import { listConditions } from '#domain/resources.js';
 import { allOf } from '../../core/where.js';
+import { joined, unjoined } from './joined.js';
 import { DAY_COLUMNS, narrowed, rowsOfList } from './lists.js';
 
 /**
@@ -19,16 +21,19 @@ export const medianSpan = (label, median) => ({ label, kind: 'span', median, low
 export const only = (measures, keys) => Object.fromEntries(keys.map((key) => [key, measures[key]]));
 
 function aggregateOf({ sum, median }) {
-  // The engines share no median function. One text of numbers is far cheaper to fetch than a row for each.
-  if (median) return sql`string_agg(cast(${median} as text), ',')`;
+  // The engines share no median function.
+  if (median) return joined(median);
   return sum ? sql`sum(${sql.ref(`r.${sum}`)})` : sql`count(*)`;
 }
 
 function medianOf(numbers) {
   if (!numbers.length) return null;
-  const sorted = Float64Array.from(numbers).sort();
-  const middle = (sorted.length - 1) / 2;
-  return Math.round((sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2);
+  const ranked = (place) => {
+    quickselect(numbers, place);
+    return numbers[place];
+  };
+  const middle = (numbers.length - 1) / 2;
+  return Math.round((ranked(Math.floor(middle)) + ranked(Math.ceil(middle))) / 2);
 }
 
 /** Each measure's value over some groups of a tally. */
@@ -36,7 +41,7 @@ export function valuesOf(measures, groups) {
   const values = {};
   for (const [key, { derive, median }] of Object.entries(measures)) {
     if (derive) values[key] = derive(values);
-    else if (median) values[key] = medianOf(JSON.parse(`[${groups.flatMap((group) => group[key] ?? [])}]`));
+    else if (median) values[key] = medianOf(unjoined(groups.map((group) => group[key])));
     else values[key] = groups.reduce((total, group) => total + group[key], 0);
   }
   return values;

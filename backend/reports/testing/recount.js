@@ -92,12 +92,8 @@ export function recount(books, range) {
   return {
     revenue: {
       count: invoices.length,
-      ...sums(invoices, 'taxable', 'total'),
-      tax:
-        total(invoices, 'cgst') +
-        total(invoices, 'sgst') +
-        total(invoices, 'igst') +
-        total(invoices, 'roundOff'),
+      ...sums(invoices, 'taxable', 'roundOff', 'total'),
+      tax: total(invoices, 'cgst') + total(invoices, 'sgst') + total(invoices, 'igst'),
       paid,
       balance: total(invoices, 'total') - paid,
     },

@@ -18,13 +18,13 @@ const columns = [
   column('date', 'Date', 'day'),
   column('consignor', 'Consignor', 'text'),
   column('consignee', 'Consignee', 'text'),
-  { ...routeColumn, brief: true },
+  routeColumn,
   column('vehicleNo', 'Vehicle', 'text', { brief: true }),
   column('packages', 'Packages', 'count'),
   column('weightKg', 'Weight (kg)', 'number'),
   column('ewayBillNo', 'E-way bill', 'text'),
   labelColumn('payBasis', 'Who pays', PAY_BASES),
-  column('freight', 'Freight', 'money'),
+  column('freight', 'Freight', 'money', { brief: true }),
 ];
 
 export async function compute(ctx, scope) {

@@ -24,7 +24,7 @@ const columns = [
   column('date', 'Date', 'day'),
   customerColumn(),
   column('invoiceNumber', 'Invoice', 'text'),
-  labelColumn('mode', 'Mode', PAYMENT_MODES),
+  labelColumn('mode', 'Mode', PAYMENT_MODES, { brief: true }),
   column('reference', 'Reference', 'text'),
   column('takenBy', 'Taken by', 'text', {
     from: sql`(select m."name" from "members" m where m."businessId" = r."businessId" and m."id" = r."createdBy")`,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { countOf, percentOf } from '#domain/reports/cells.js';
 import { owedOn } from '../parts/dues.js';
+import { joined, unjoined } from '../parts/joined.js';
 import * as lists from '../parts/lists.js';
 import { COLLECTED, REVENUE } from '../parts/measures.js';
 import { RANKED_BARS, rankingOf } from '../parts/slices.js';
@@ -36,12 +37,12 @@ function totalsOf(rows) {
 }
 
 async function repeatCustomers(ctx, { lastDay }) {
-  const jobs = lists.list('jobs', 'Jobs', { status: lists.LIVE_JOB_STATUSES, to: lastDay });
+  // Testing the day after grouping lets the customers' index do the grouping.
   const found = await lists
-    .rowsOfList(ctx, jobs)
+    .rowsOfList(ctx, lists.list('jobs', 'Jobs', { status: lists.LIVE_JOB_STATUSES }))
     .select('customerId')
     .groupBy('customerId')
-    .having(sql`count(*) > 1`)
+    .having(sql`count(*) filter (where "createdDay" <= ${lastDay}) > 1`)
     .execute();
   return new Set(found.map(({ customerId }) => customerId));
 }
@@ -50,23 +51,18 @@ async function repeatCustomers(ctx, { lastDay }) {
 async function accountsIn(ctx, scope, invoices, receipts) {
   const repeaters = await repeatCustomers(ctx, scope);
   const accounts = new Map();
+  function open(id) {
+    const repeat = repeaters.has(id) ? 'Yes' : 'No';
+    const account = { id, repeat, count: 0, revenue: 0, collected: 0, balance: 0 };
+    accounts.set(id, account);
+    return account;
+  }
   async function post(query, amount, add) {
-    for (const row of await query.select(['customerId', amount]).execute()) {
-      const id = row.customerId;
-      let account = accounts.get(id);
-      if (!account) {
-        account = {
-          id,
-          repeat: repeaters.has(id) ? 'Yes' : 'No',
-          count: 0,
-          revenue: 0,
-          collected: 0,
-          balance: 0,
-        };
-        accounts.set(id, account);
-      }
-      add(account, row[amount]);
-    }
+    const entry = sql`'"' || "customerId" || '",' || ${sql.ref(amount)}`;
+    const { text } = await query.select(joined(entry).as('text')).executeTakeFirst();
+    const entries = unjoined([text]);
+    for (let place = 0; place < entries.length; place += 2)
+      add(accounts.get(entries[place]) ?? open(entries[place]), entries[place + 1]);
   }
   await post(lists.rowsOfList(ctx, invoices), 'total', (account, total) => {
     account.count += 1;
@@ -81,10 +77,7 @@ export async function compute(ctx, scope) {
   const [invoices, receipts] = [lists.billedInvoices(scope), lists.collectedReceipts(scope)];
   const rows = await accountsIn(ctx, scope, invoices, receipts);
 
-  const fill = fillingFrom('customers', [ownName, 'r.phone'], (row) => ({
-    ...row,
-    opens: lists.report('statement', { ...scope.range, customerId: row.id }),
-  }));
+  const fill = fillingFrom('customers', [ownName, 'r.phone']);
   const totals = totalsOf(rows);
   const table = rowsTable({
     title: 'Customers',
@@ -94,6 +87,7 @@ export async function compute(ctx, scope) {
     counts: { customers: rows.length },
     sort: descending('revenue'),
     fill,
+    opens: ({ id }) => lists.report('statement', { ...scope.range, customerId: id }),
   });
   const largest = (await table.pick(ctx, { sort: table.sort, limit: RANKED_BARS })).filter(
     ({ revenue }) => revenue > 0,

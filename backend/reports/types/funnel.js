@@ -44,7 +44,7 @@ const STAGES = { received: 'Received', surveyed: 'Surveyed', quoted: 'Quoted', w
 const columns = [
   column('stage', 'Stage', 'text', { brief: true }),
   column('reached', 'Reached', 'count', { brief: true }),
-  column('reachedPct', 'Of received', 'percent'),
+  column('reachedPct', 'Of received', 'percent', { brief: true }),
   column('lost', 'Lost here', 'count', { brief: true }),
   column('open', 'Still here', 'count'),
   column('stay', 'Time in stage', 'span', { brief: true }),

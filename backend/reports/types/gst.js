@@ -32,6 +32,7 @@ const columns = [
     from: sql.ref('r.frozen'),
     show: (frozen) => JSON.parse(frozen).customer.name,
     sortable: false,
+    brief: true,
   }),
   column('customerGstin', 'GSTIN', 'text'),
   column('kind', 'Type', 'text', { from: KIND }),
@@ -99,9 +100,7 @@ async function numbersUsed(ctx, billed) {
     columns: [
       column('first', 'From', 'text', { brief: true }),
       column('last', 'To', 'text', { brief: true }),
-      ...Object.entries(counts).map(([key, label]) =>
-        column(key, label, 'count', { brief: key === 'voided' }),
-      ),
+      ...Object.entries(counts).map(([key, label]) => column(key, label, 'count', { brief: key !== 'net' })),
     ],
     rows,
     totals: Object.fromEntries(Object.keys(counts).map((key) => [key, sum(rows.map((row) => row[key]))])),
@@ -114,7 +113,7 @@ export async function compute(ctx, scope) {
     compared: ['taxable', ...TAXES],
   });
   const rates = byRate(invoices);
-  const summary = { show: Object.keys(MEASURES), brief: ['count', 'taxable'] };
+  const summary = { show: Object.keys(MEASURES), brief: ['count', 'taxable', 'total'] };
   return {
     figures: ['taxable', ...TAXES].map((key) => figureOf(invoices, key)),
     chart: rankingChart('Taxable value by rate', invoices, rates, ['taxable']),

@@ -26,6 +26,7 @@ const columns = [
   labelColumn('status', 'Status', JOB_STATUSES, { brief: true }),
   column('invoiceCount', 'Invoices', 'count'),
   column('booked', 'Booked', 'money', {
+    brief: true,
     from: sql`case when r."status" <> 'cancelled' then r."agreedAmount" end`,
   }),
   column('billed', 'Invoiced', 'money'),

@@ -31,7 +31,7 @@ const balance = column('total', 'Balance', 'money', { brief: true });
 const columns = [
   customerColumn(),
   column('phone', 'Phone', 'text'),
-  column('number', 'Invoice', 'text'),
+  column('number', 'Invoice', 'text', { brief: true }),
   column('date', 'Date', 'day'),
   column('dueDate', 'Due', 'day'),
   column('daysLate', 'Days late', 'count', { brief: true }),
@@ -39,11 +39,13 @@ const columns = [
   balance,
 ];
 
-const fill = fillingFrom(
-  'invoices',
-  [customerName, 'c.phone', 'r.number', 'r.issuedDay as date', 'r.total as billed'],
-  (row) => ({ ...row, opens: record('invoices', row.id) }),
-);
+const fill = fillingFrom('invoices', [
+  customerName,
+  'c.phone',
+  'r.number',
+  'r.issuedDay as date',
+  'r.total as billed',
+]);
 
 const ageOf = (daysLate) => Object.keys(AGES).find((age) => daysLate <= (AGES[age].most ?? Infinity));
 
@@ -80,10 +82,8 @@ function largestDebtors(rows, opens) {
     columns: [customerColumn(), invoiceCount, balance],
     rows: debtors,
     totals: { count: sum(debtors.map(({ count }) => count)), total: totalsOf(debtors).total },
-    fill: fillingFrom('customers', [ownName], (row) => ({
-      ...row,
-      opens: opens(`Unpaid · ${row.customer}`, { customerId: row.id }),
-    })),
+    fill: fillingFrom('customers', [ownName]),
+    opens: ({ id, customer }) => opens(`Unpaid · ${customer}`, { customerId: id }),
   });
 }
 
@@ -155,6 +155,7 @@ export async function compute(ctx, scope) {
       counts: { count: totals.count },
       sort: descending('daysLate'),
       fill,
+      opens: ({ id }) => record('invoices', id),
     }),
     tables: [
       rowsTable({

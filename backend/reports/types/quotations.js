@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { formatMoneyBrief, scale } from '#domain/money.js';
 import { percentOf } from '#domain/reports/cells.js';
-import { QUOTATION_STATUSES } from '#domain/statuses.js';
+import { QUOTATION_STATUSES, quotationStatus } from '#domain/statuses.js';
 import { list } from '../parts/lists.js';
 import { byPeriod, byValue, periodTable, sliceTable, trendChart } from '../parts/slices.js';
 import { column, customerColumn, labelColumn, recordTable } from '../parts/tables.js';
@@ -32,9 +32,8 @@ const MEASURES = {
   averageDiscount: { ...deriving('Average discount', 'money', averageOf('discount')), lowerIsBetter: true },
 };
 
-// The day is the server's own, and a bound value would keep PostgreSQL from grouping by this.
 const statusOn = (today) =>
-  sql`case when r."status" = 'sent' and r."validUntil" < ${sql.lit(today)} then 'expired' else r."status" end`;
+  sql`case when r."status" = 'sent' and r."validUntil" < ${today} then 'expired' else r."status" end`;
 
 export async function compute(ctx, scope) {
   const { range, memberId, customerId, today } = scope;
@@ -45,9 +44,10 @@ export async function compute(ctx, scope) {
     customerId,
   });
   const quotations = await tallyAndCompare(ctx, scope, sent, MEASURES, {
-    by: ['day', { key: 'status', expression: statusOn(today) }],
+    by: ['day', 'status', 'validUntil'],
     compared: Object.keys(MEASURES),
   });
+  for (const group of quotations.groups) group.status = quotationStatus(group, today);
   const periods = byPeriod(quotations, scope);
   const outcomes = byValue(quotations, 'status', (status) => LABELS[status].label, OUTCOMES);
   const { total, discount, subtotal } = quotations.values;

@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
-import { formatMoneyBrief } from '#domain/money.js';
 import { INVOICE_STATUSES } from '#domain/statuses.js';
 import { billedInvoices } from '../parts/lists.js';
-import { REVENUE } from '../parts/measures.js';
+import { REVENUE, revenueNote } from '../parts/measures.js';
 import { byPeriod, periodTable, trendChart } from '../parts/slices.js';
 import { column, customerColumn, labelColumn, recordTable } from '../parts/tables.js';
 import { adding, counting, figureOf, tallyAndCompare } from '../parts/tally.js';
@@ -22,11 +21,12 @@ const columns = [
   column('date', 'Date', 'day'),
   customerColumn(),
   column('taxable', 'Before GST', 'money'),
-  column('tax', 'GST', 'money', { from: sql`r."total" - r."taxable"` }),
+  column('tax', 'GST', 'money', { from: sql`r."cgst" + r."sgst" + r."igst"` }),
   column('total', 'Total', 'money', { brief: true }),
   column('paid', 'Paid', 'money'),
-  column('balance', 'Balance', 'money'),
+  column('balance', 'Balance', 'money', { brief: true }),
   labelColumn('status', 'Status', INVOICE_STATUSES),
+  column('roundOff', 'Round-off', 'money'),
 ];
 
 export async function compute(ctx, scope) {
@@ -35,16 +35,18 @@ export async function compute(ctx, scope) {
     compared: ['count', 'total'],
   });
   const periods = byPeriod(invoices, scope);
-  const { taxable, tax } = invoices.values;
   return {
     figures: [
-      figureOf(invoices, 'total', { note: `${formatMoneyBrief(taxable)} + ${formatMoneyBrief(tax)} GST` }),
+      figureOf(invoices, 'total', { note: revenueNote(invoices.values) }),
       ...['count', 'paid', 'balance'].map((key) => figureOf(invoices, key)),
     ],
     chart: trendChart(`Revenue by ${scope.group}`, invoices, periods, ['total']),
     table: recordTable(invoices, { title: 'Invoices', columns }),
     tables: [
-      periodTable(invoices, periods, scope, { show: Object.keys(MEASURES), brief: ['count', 'total'] }),
+      periodTable(invoices, periods, scope, {
+        show: ['count', 'total', 'taxable', 'tax', 'paid', 'balance', 'roundOff'],
+        brief: ['count', 'total'],
+      }),
     ],
   };
 }

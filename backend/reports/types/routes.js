@@ -8,15 +8,14 @@ import { figureOf, tallyAndCompare } from '../parts/tally.js';
 export const counted =
   'Enquiries received in the range, by their two cities. Conversion is won ÷ received, leaving out junk and duplicates. Typical price is the median, before GST, of the accepted quotations of those that are still won.';
 
-// An enquiry that was cancelled and won again has two accepted quotations; the one that closed it counts.
-const WON_PRICE = sql`case when r."status" = 'won' then (
-  select max(q."taxable") from "quotations" q
-  where q."businessId" = r."businessId" and q."decidedAt" = r."closedAt" and q."enquiryId" = r."id"
-    and q."status" = 'accepted') end`;
-
 const MEASURES = {
   ...CONVERSION,
-  typicalPrice: { label: 'Typical price', kind: 'money', median: WON_PRICE },
+  typicalPrice: {
+    label: 'Typical price',
+    kind: 'money',
+    median: sql.ref('wonPrice'),
+    filters: { status: 'won' },
+  },
   booked: WON_VALUE,
 };
 
@@ -41,7 +40,7 @@ export async function compute(ctx, scope) {
       title: 'Routes',
       heading: 'Route',
       show: ['received', 'won', 'conversionPct', 'typicalPrice', 'booked'],
-      brief: ['received', 'won', 'typicalPrice'],
+      brief: ['received', 'won', 'conversionPct', 'typicalPrice'],
       sort: descending('received'),
     }),
   };

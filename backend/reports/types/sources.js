@@ -58,7 +58,7 @@ export async function compute(ctx, scope) {
       title: 'Sources',
       heading: 'Source',
       show: ['received', 'junk', 'open', 'won', 'conversionPct', 'booked', ...Object.keys(costs)],
-      brief: ['received', 'won', 'costPerWin'],
+      brief: ['received', 'won', 'conversionPct', 'costPerWin'],
       sort: descending('received'),
     }),
   };

@@ -56,7 +56,7 @@ export async function compute(ctx, scope) {
       title: 'People',
       heading: 'Name',
       show: ['received', 'firstResponse', 'due', 'onTimePct', 'won', 'conversionPct', 'booked'],
-      brief: ['received', 'onTimePct', 'won'],
+      brief: ['received', 'firstResponse', 'onTimePct', 'won', 'conversionPct'],
       sort: descending('won'),
     }),
   };

@@ -11,8 +11,8 @@ export const counted =
 const columns = [
   column('date', 'Date', 'day', { brief: true }),
   column('entry', 'Entry', 'text', { brief: true }),
-  column('billed', 'Billed', 'money'),
-  column('received', 'Received', 'money'),
+  column('billed', 'Billed', 'money', { brief: true }),
+  column('received', 'Received', 'money', { brief: true }),
   column('balance', 'Balance', 'money', { brief: true }),
 ];
 
