@@ -95,6 +95,20 @@ onEachEngine('Signing in', (backend) => {
     await sendCode();
   });
 
+  it('takes 2,000 tries an hour from one address, whoever they are for, and still serves another', async () => {
+    backend.clock.advance(HOUR);
+    await refuses(422, VERIFY, { identity: newIdentity(), code: '000000' });
+    const sent = await sendCode();
+    await backend.db.updateTable('attempts').set({ count: 1999 }).execute();
+    await refuses(422, VERIFY, mistyped(sent));
+    assert.match((await refuses(429, VERIFY, sent)).message, /in an hour/);
+
+    const elsewhere = { method: 'POST', url: VERIFY, payload: sent, remoteAddress: '192.0.2.7' };
+    assert.equal((await backend.app.inject(elsewhere)).statusCode, 200);
+    backend.clock.advance(HOUR);
+    assert.equal(await statusWith(await post(VERIFY, await sendCode())), 200);
+  });
+
   it('ends an access token after 15 minutes, and a session 30 days after its last use', async () => {
     let { tokens } = await backend.signIn();
     backend.clock.advance(15 * MINUTE - 2000);

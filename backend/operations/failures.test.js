@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, it } from 'node:test';
 import { sql } from 'kysely';
 import { sum } from '#domain/money.js';
+import { readSettings } from '../core/settings.js';
+import { loadSecret } from '../core/signing.js';
 import { apiClient, fetching, fileForm, TINY_PNG } from '../testing/client.js';
 import { needsPostgres, refused } from '../testing/harness.js';
 import { atEnd, postgresFor, serverFor } from '../testing/installation.js';
@@ -10,6 +12,7 @@ import { findPostgres, startPostgres } from '../testing/postgres.js';
 import { scratchFolder, serveInProcess } from '../testing/server-process.js';
 import { addCustomer, addJob, draftInvoice, issue, issueInvoice, issueReceipt } from '../testing/work.js';
 import { requireSound } from './data-folder.js';
+import { withData } from './installation.js';
 
 async function listAll(api, path) {
   const items = [];
@@ -80,6 +83,25 @@ describe('A server killed under writes', () => {
       await server.stop();
     }
     requireSound(settings.DATA_DIR);
+  });
+
+  it('agree at their first start on one signing secret, which another installation does not have', async (t) => {
+    const [shared, other] = await times(2, async () => ({
+      DATA_DIR: scratchFolder(),
+      DATABASE_URL: await postgresFor(t),
+    }));
+    const servers = await Promise.all([shared, shared, other].map((settings) => serveInProcess(settings)));
+    for (const server of servers) atEnd(t, server.stop);
+
+    const { tokens } = await servers[0].signIn();
+    assert.equal(
+      (await apiClient(fetching(servers[1].url), { accessToken: tokens.accessToken }).get('/me')).member,
+      null,
+    );
+    const secrets = await Promise.all(
+      [shared, other].map((env) => withData(readSettings(env), ({ db }) => loadSecret(db))),
+    );
+    assert.notEqual(secrets[0], secrets[1]);
   });
 });
 
