@@ -4,7 +4,8 @@ import { shareText } from './share';
 /** Both take a 10-digit mobile number, and reject with a message fit to show. */
 
 export async function callNumber(phone) {
-  if (!(await openApp(`tel:+91${phone}`))) throw new Error('This device cannot make calls.');
+  // An iPhone asks first, and reports Cancel just as a device with no dialler reports its lack.
+  if (!(await openApp(`tel:+91${phone}`))) throw new Error('The call was not started.');
 }
 
 /** Without WhatsApp, the text goes to the share sheet, so that it can be sent some other way. */

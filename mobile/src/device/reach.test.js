@@ -13,9 +13,9 @@ test('a call goes to the dialler with the country code', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:+919000000201');
 });
 
-test('a device with no dialler says so', async () => {
+test('a call that no dialler takes, or that is cancelled, says that it was not started', async () => {
   noAppTakesIt();
-  await expect(callNumber('9000000201')).rejects.toThrow('This device cannot make calls.');
+  await expect(callNumber('9000000201')).rejects.toThrow('The call was not started.');
 });
 
 test('a message goes to WhatsApp itself, and its text stays text', async () => {
