@@ -1,9 +1,9 @@
 import { addDays, asDay, calendar, dayOf, daysBetween, MINUTE, startOfDay } from '#domain/days.js';
-import { encode } from '../backend/core/columns.js';
+import { setSpend } from '../backend/reports/source-spend.js';
 import { foundBusiness, updateBusiness } from '../backend/services/business.js';
 import { userFor } from '../backend/services/sign-in.js';
 import { createInvite, joinBusiness } from '../backend/services/staff.js';
-import { chanceFrom } from '../simulation/chance.js';
+import { chanceFrom } from './chance.js';
 import { enquiryStory } from './enquiry-story.js';
 import { PAYMENT_DETAILS, PROFILE, SEASONS, SOURCES, STAFF } from './made-up.js';
 import { workingTime } from './move-story.js';
@@ -52,10 +52,7 @@ async function enterSpend(ctx, times) {
     const enquiries = months.filter((other) => other === month).length;
     for (const [{ name, cost }, share] of SOURCES.filter(([source]) => source.cost)) {
       const amount = Math.ceil((enquiries * share * cost) / 5_000_000) * 50_000;
-      await ctx.db
-        .insertInto('sourceSpend')
-        .values(encode({ businessId: ctx.business.id, source: name, month, amount }))
-        .execute();
+      await setSpend(ctx, { source: name, month, amount });
     }
   }
 }

@@ -2,7 +2,7 @@ import crypto from 'node:crypto';
 import { syncBuiltinESMExports } from 'node:module';
 import { parentPort, workerData } from 'node:worker_threads';
 import { startBackend } from '../backend/testing/harness.js';
-import { chanceFrom } from './chance.js';
+import { chanceFrom } from '../demo/chance.js';
 import { simulate } from './run.js';
 
 /** Ids decide the order of lists and the number of storage writes, so the server's follow the seed too. */

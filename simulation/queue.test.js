@@ -7,13 +7,7 @@ import { addEnquiry, addJob, draftQuotation, issue, issueInvoice } from '../back
 import { faultOn, line, queueOf, saveCustomer, saveEnquiry, stage } from './scenes.js';
 
 const backend = stage();
-
-async function start(seed = () => {}) {
-  const owner = await backend.newOwner();
-  const record = await seed(owner);
-  const phone = await backend.phoneOf(owner);
-  return { owner, record, phone, account: phone.account };
-}
+const { start } = backend;
 
 test('the second of five changes is parked with its reason, what needs it waits, and the rest go', async () => {
   const { owner, phone, account } = await start();

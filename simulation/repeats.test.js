@@ -8,13 +8,7 @@ import { KEYS } from '../mobile/src/services/core/disk.js';
 import { faultOn, line, queueOf, stage } from './scenes.js';
 
 const backend = stage();
-
-async function start(seed = () => {}) {
-  const owner = await backend.newOwner();
-  const record = await seed(owner);
-  const phone = await backend.phoneOf(owner);
-  return { owner, record, phone, account: phone.account };
-}
+const { start } = backend;
 
 /** Runs a task that must fail for now: the access token has expired and the next cannot be stored. */
 async function withNoRoomForTokens(phone, task) {

@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE } from '#domain/days.js';
 import { AppError } from '../mobile/src/services/core/errors.js';
 import { draftQuotation, issueInvoice } from '../backend/testing/work.js';
-import { chanceFrom } from './chance.js';
+import { chanceFrom } from '../demo/chance.js';
 import { checkPhone, checkServer } from './invariants.js';
 import { createNetwork, FAULTS, turns } from './network.js';
 import { createPhone } from './phone.js';

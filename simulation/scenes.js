@@ -14,6 +14,13 @@ export function stage() {
       await phone.account.sync.run();
       return phone;
     },
+    /** A new owner and their phone, which already holds the `record` that `seed(owner)` makes. */
+    async start(seed = () => {}) {
+      const owner = await backend.newOwner();
+      const record = await seed(owner);
+      const phone = await backend.phoneOf(owner);
+      return { owner, record, phone, account: phone.account };
+    },
   };
   before(async () => {
     Object.assign(backend, await startBackend({ logger: { level: 'error' } }), {

@@ -3,7 +3,7 @@
  * id among the fields to use an existing one.
  */
 
-export const LINES = [
+const LINES = [
   { desc: 'Packing', qty: 2, rate: 100_000 },
   { desc: 'Loading', qty: 1, rate: 50_000 },
 ];
