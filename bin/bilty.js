@@ -13,6 +13,10 @@ const { description, version } = JSON.parse(
 );
 const settings = () => readSettings(process.env);
 
+function listUnder(heading, names) {
+  if (names.length) console.log([heading, ...names].join('\n  '));
+}
+
 program
   .name('bilty')
   .description(description)
@@ -47,16 +51,21 @@ program
     'have every owner confirm the next document numbers, if the ledger may be behind',
   )
   .action(async (folder, { confirmNumbers }) => {
-    const { replaced, unconfirmed } = await restore(settings(), resolve(folder), {
+    const { replaced, unconfirmed, staffInDoubt } = await restore(settings(), resolve(folder), {
       now: Date.now(),
       confirmNumbers,
     });
     console.log(`Restored from ${resolve(folder)}`);
     if (replaced) console.log(`What it replaced is kept for 21 days in ${replaced}`);
-    if (!unconfirmed.length) return;
-    console.log('The ledger cannot say what these businesses issued or deleted after the backup.');
-    console.log('Each owner must confirm the next numbers in Business profile, and repeat any deletion:');
-    for (const name of unconfirmed) console.log(`  ${name}`);
+    listUnder(
+      'The ledger cannot say what these businesses issued or deleted after the backup.\n' +
+        'Each owner must confirm the next numbers in Business profile, check Staff, and repeat any deletion:',
+      unconfirmed,
+    );
+    listUnder(
+      'A later change of staff could not be repeated. The owners of these businesses must check Staff:',
+      staffInDoubt,
+    );
   });
 
 program

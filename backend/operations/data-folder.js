@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { copyFile, link, mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { sqliteFile } from '../core/database.js';
+import { sqliteFile } from '../core/sqlite.js';
 import { mediaFolder } from '../core/media-store.js';
 
 /** A data folder is a SQLite file with its media beside it. A backup is such a folder too. */

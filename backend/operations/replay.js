@@ -3,9 +3,10 @@ import { inChunks } from '../core/where.js';
 import { write } from '../core/write.js';
 import { eraseCustomer } from '../services/customer-erasure.js';
 import { GRACE } from '../services/deletion-requests.js';
-import { activeOwners, eraseProfile } from '../services/profile-erasure.js';
+import { activeOwners } from '../services/profile-erasure.js';
 import { purgeDue } from '../services/purge.js';
 import { findRow } from '../services/storing.js';
+import { replayStaff } from './replay-staff.js';
 
 async function raiseCounters(db, counters) {
   for (const chunk of inChunks(counters)) {
@@ -37,28 +38,17 @@ async function restoreRequests(db, requests, now) {
   }
 }
 
-async function eraseAgain(tx, customers, requests) {
+async function eraseCustomers(tx, customers) {
   const [owner] = await activeOwners(tx);
-  const asOwner = { ...tx, member: owner };
   for (const { id } of customers) {
     const customer = await findRow(tx, 'customers', id);
-    if (customer) await eraseCustomer(asOwner, customer);
-  }
-  for (const { scope, memberId } of requests) {
-    if (scope !== 'profile') continue;
-    // A member takes the id of their invite, which is all that an earlier backup has of them.
-    await tx.db
-      .deleteFrom('invites')
-      .where('businessId', '=', tx.business.id)
-      .where('id', '=', memberId)
-      .execute();
-    if (await findRow(tx, 'members', memberId)) await eraseProfile(asOwner, memberId);
+    if (customer) await eraseCustomer({ ...tx, member: owner }, customer);
   }
 }
 
 /**
  * Brings a restored copy in line with the ledger's `facts`, and resolves to the names of the businesses
- * whose owners must confirm their next numbers.
+ * that need their owner: `unconfirmed` for the next numbers, `staffInDoubt` for the staff list.
  */
 export async function replayLedger({ db, media }, facts, now) {
   const complete = new Set(facts.businesses.filter((business) => business.complete).map(({ id }) => id));
@@ -69,19 +59,25 @@ export async function replayLedger({ db, media }, facts, now) {
     .where('status', '=', 'pending')
     .execute();
   await restoreRequests(db, facts.deletionRequests, now);
+  await purgeDue({ db, media, now });
 
+  const writeIn = (id, work) => write({ db, business: { id }, clock: { now: () => now } }, work);
   for (const { id, revision } of await db.selectFrom('businesses').select(['id', 'revision']).execute()) {
     const own = (rows) => rows.filter((row) => row.businessId === id);
     // Far beyond any revision that a phone has seen, so each fetches its whole working set again.
     const fresh = encode({ revision: Math.max(revision, now), numbersConfirmed: complete.has(id) });
     await db.updateTable('businesses').set(fresh).where('id', '=', id).execute();
-    await write({ db, business: { id }, clock: { now: () => now } }, async (tx) => {
+    await writeIn(id, async (tx) => {
       await raiseCounters(tx.db, own(facts.counters));
-      await eraseAgain(tx, own(facts.erasedCustomers), own(facts.deletionRequests));
+      await eraseCustomers(tx, own(facts.erasedCustomers));
     });
   }
-  await purgeDue({ db, media, now });
+  const inDoubt = await replayStaff(db, facts, writeIn);
 
-  const unsure = await db.selectFrom('businesses').select('name').where('numbersConfirmed', '=', 0).execute();
-  return unsure.map(({ name }) => name);
+  const businesses = await db.selectFrom('businesses').select(['id', 'name', 'numbersConfirmed']).execute();
+  const namesOf = (chosen) => businesses.filter(chosen).map(({ name }) => name);
+  return {
+    unconfirmed: namesOf(({ numbersConfirmed }) => !numbersConfirmed),
+    staffInDoubt: namesOf(({ id }) => inDoubt.has(id)),
+  };
 }

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
-import { sqliteFile } from '../core/database.js';
+import { sqliteFile } from '../core/sqlite.js';
 import { mediaFolder } from '../core/media-store.js';
 import { scrub } from '../core/tables.js';
 import { setAside } from './backups.js';
@@ -30,8 +30,8 @@ async function install(settings, staged) {
 
 /**
  * Replaces the installation's data with a backup's, prepared on a copy so that a bad backup changes
- * nothing. `confirmNumbers` says that the ledger may have missed numbers. Resolves to `{replaced,
- * unconfirmed}`: the backup of what was there, and the businesses that must confirm their numbers.
+ * nothing. `confirmNumbers` says that the ledger may have missed numbers. Resolves to `replaced`, the
+ * backup of what was there, with what `replayLedger` gives.
  */
 export async function restore(settings, folder, { now, confirmNumbers = false }) {
   const { dataDir, databaseUrl } = settings;
@@ -50,7 +50,7 @@ export async function restore(settings, folder, { now, confirmNumbers = false })
       if (hasData)
         await catchUp().catch((error) => console.error(`The present data cannot be read: ${error.message}`));
       const facts = { ...ledger.read(), ...(confirmNumbers && { businesses: [] }) };
-      const unconfirmed = await withData({ dataDir: staged }, async (copy) => {
+      const toCheck = await withData({ dataDir: staged }, async (copy) => {
         const names = await replayLedger(copy, facts, now);
         await scrub(copy.db);
         return names;
@@ -58,7 +58,7 @@ export async function restore(settings, folder, { now, confirmNumbers = false })
       const replaced = hasData ? await setAside(settings, now, 'before-restore') : null;
       await install(settings, staged);
       await catchUp();
-      return { replaced, unconfirmed };
+      return { replaced, ...toCheck };
     } finally {
       await remove(staged);
     }

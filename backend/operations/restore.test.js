@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, it } from 'node:test';
+import Sqlite from 'better-sqlite3';
 import { DAY, MINUTE, toIso } from '#domain/days.js';
-import { sqliteFile } from '../core/database.js';
+import { sqliteFile } from '../core/sqlite.js';
 import { needsPostgres, refused } from '../testing/harness.js';
 import {
   allSeenBy,
@@ -152,6 +153,92 @@ withEachEngine('Backup and restore', (engine) => {
       assert.deepEqual(filesHolding(server.settings.dataDir, word), [], word);
     }
     assert.equal((await owner.get('/enquiries')).total, 3);
+  });
+
+  const setRole = (by, { member }, role) => by.post(`/members/${member.id}/role`, { role });
+  const setActive = (by, { member }, active) => by.patch(`/members/${member.id}`, { active });
+  const memberFor = async (server, { identity }) => (await (await server.signIn(identity)).get('/me')).member;
+
+  it('give no access back to someone who was deactivated, and hand their open work on', async (t) => {
+    const { server, dataLost, owner, staff, open } = await setUp(t);
+    const { tokens } = staff;
+    const folder = await backUpElsewhere(server);
+    await setActive(owner, staff, false);
+
+    assert.deepEqual((await restoreOn(server, folder, await dataLost())).staffInDoubt, []);
+    await refused(401, Object.assign(staff, { tokens }), 'GET', '/enquiries');
+    assert.equal(await memberFor(server, staff), null);
+    assert.equal((await owner.get(`/enquiries/${open.id}`)).assigneeId, owner.member.id);
+  });
+
+  it('keep a later demotion and a later reactivation', async (t) => {
+    const { server, dataLost, owner, staff } = await setUp(t);
+    const partner = await server.newStaff(owner);
+    await setRole(owner, partner, 'owner');
+    await setActive(owner, staff, false);
+    const folder = await backUpElsewhere(server);
+    await setRole(owner, partner, 'staff');
+    await setActive(owner, staff, true);
+
+    await restoreOn(server, folder, await dataLost());
+    await refused(403, partner, 'GET', '/export');
+    assert.equal((await memberFor(server, staff)).id, staff.member.id);
+  });
+
+  it('offer an invite again only to someone who is still on the staff', async (t) => {
+    const { server, dataLost, owner } = await setUp(t);
+    const invite = (name) => owner.add('/invites', { name, identity: `${name}@example.com` });
+    const [withdrawn, left, stayed] = [await invite('bilby'), await invite('dingo'), await invite('emu')];
+    const folder = await backUpElsewhere(server);
+    await owner.delete(`/invites/${withdrawn.id}`);
+    for (const { id, identity } of [left, stayed])
+      await (await server.signIn(identity)).post(`/invites/${id}/accept`, {});
+    await setActive(owner, { member: left }, false);
+
+    await restoreOn(server, folder, await dataLost());
+    const names = (await owner.get('/invites')).items.map(({ name }) => name);
+    assert.deepEqual(names.sort(), ['emu', 'quokka Invited']);
+  });
+
+  it('leave the business with an owner who joined after the backup, and without the one who left', async (t) => {
+    const { server, dataLost, owner } = await setUp(t);
+    const { owner: rival, staff: moved } = await fillBusiness(server, 'wombat');
+    const folder = await backUpElsewhere(server);
+    await setActive(rival, moved, false);
+    const successor = await server.newStaff(owner, 'Numbat Singh', moved.identity);
+    await setRole(owner, successor, 'owner');
+    await setRole(successor, owner, 'staff');
+    await owner.add('/deletion-requests', {});
+
+    assert.deepEqual((await restoreOn(server, folder, await dataLost())).staffInDoubt, []);
+    const { id, name, role } = await memberFor(server, successor);
+    assert.deepEqual({ id, name, role }, { id: successor.member.id, name: 'Numbat Singh', role: 'owner' });
+    assert.deepEqual(await tablesHolding(server.db, owner.identity), []);
+    assert.deepEqual(filesHolding(server.settings.ledgerDir, owner.identity), []);
+  });
+
+  it('keep the last owner, and say so, when the ledger does not know who took over', async (t) => {
+    const { server, dataLost, owner, staff } = await setUp(t);
+    const folder = await backUpElsewhere(server);
+    await setRole(owner, staff, 'owner');
+    await setRole(staff, owner, 'staff');
+    await owner.add('/deletion-requests', {});
+    new Sqlite(join(server.settings.ledgerDir, 'ledger.sqlite')).exec('delete from members').close();
+
+    assert.deepEqual((await restoreOn(server, folder, await dataLost())).staffInDoubt, ['quokka Movers']);
+    assert.equal((await memberFor(server, owner)).role, 'owner');
+  });
+
+  it('trust the backup over a ledger that is behind it', async (t) => {
+    const { server, dataLost, owner, staff } = await setUp(t);
+    const { ledgerDir } = server.settings;
+    await server.runUpkeep();
+    await server.stop();
+    await server.start({ ledgerDir: scratchFolder() });
+    await setActive(owner, staff, false);
+
+    await restoreOn(server, await backUpElsewhere(server), { ...(await dataLost()), ledgerDir });
+    assert.equal(await memberFor(server, staff), null);
   });
 
   it('neither revive a cancelled deletion nor forget a later one', async (t) => {

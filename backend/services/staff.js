@@ -46,8 +46,11 @@ export const createInvite = (ctx, body) =>
     await insertRow(tx, 'invites', body);
   });
 
-export const withdrawInvite = (ctx, id) =>
-  changeRow(ctx, 'invites', id, (tx) => deleteRow(tx, 'invites', id));
+export async function withdrawInvite(ctx, id) {
+  await changeRow(ctx, 'invites', id, (tx) => deleteRow(tx, 'invites', id));
+  await ctx.onCommit?.({ businessId: ctx.business.id, withdrawn: [{ id }] });
+  return id;
+}
 
 /** The new member takes the invite's id, so accepting twice is recognised. */
 export async function acceptInvite(ctx, id) {
@@ -116,8 +119,15 @@ async function requireFreeToReturn(tx, member) {
     throw conflict(`${member.name} cannot be reactivated while they belong to another business`);
 }
 
+/** The ledger hears of the whole staff, so that it never knows of an owner's leaving without their successor. */
+async function changeMember(ctx, id, change) {
+  await changeRow(ctx, 'members', id, change);
+  await ctx.onCommit?.({ businessId: ctx.business.id, members: await loadRows(ctx, 'members', []) });
+  return id;
+}
+
 export const updateMember = (ctx, id, { name, active, handOverTo }) =>
-  changeRow(ctx, 'members', id, async (tx, member) => {
+  changeMember(ctx, id, async (tx, member) => {
     const onlyOwnName = id === ctx.member.id && active === undefined && handOverTo === undefined;
     if (!onlyOwnName && !isOwner(ctx)) throw forbidden();
     const leaving = member.active && active === false;
@@ -135,7 +145,7 @@ export const updateMember = (ctx, id, { name, active, handOverTo }) =>
   });
 
 export const setRole = (ctx, id, { role }) =>
-  changeRow(ctx, 'members', id, async (tx, member) => {
+  changeMember(ctx, id, async (tx, member) => {
     if (role !== 'owner') await requireAnotherOwner(tx, member);
     await updateRow(tx, 'members', member, { role });
   });
