@@ -6,6 +6,9 @@ import { sqliteDialect } from './sqlite.js';
 
 export { sqliteFile } from './sqlite.js';
 
+// The default page cost is that of a spinning disk, and makes the planner scan tables in place of their indexes.
+export const POSTGRES_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+
 function postgresDialect(connectionString) {
   // Amounts and their sums stay far below 2^53.
   const types = new pg.TypeOverrides();
@@ -14,7 +17,7 @@ function postgresDialect(connectionString) {
     connectionString,
     types,
     connectionTimeoutMillis: 10_000,
-    options: '-c jit=off',
+    options: POSTGRES_OPTIONS,
   });
   // A lost connection fails the query that is using it; unheard, its event would end the process.
   const ignore = () => {};
