@@ -53,6 +53,35 @@ test('from Home, a number alone takes one tap, typing and Save', async ({ page, 
   ]);
 });
 
+test('Enter goes on from the number to the name and the route', async ({ page, owner, signIn }) => {
+  await signIn(owner);
+  await add(page);
+  await expect(field(page, 'Mobile number')).toBeFocused();
+  for (const next of ['Name', 'From', 'To']) {
+    await page.keyboard.press('Enter');
+    await expect(field(page, next)).toBeFocused();
+  }
+});
+
+test('an enquiry saved with no signal joins a customer whom the phone did not hold', async ({
+  page,
+  context,
+  owner,
+  signIn,
+}) => {
+  await signIn(owner);
+  await add(page);
+  await context.setOffline(true);
+  const meera = await addCustomer(owner, { name: 'Meera Iyer', phone: '9876543210' });
+  await fill(page, { 'Mobile number': '9876543210' });
+  await save(page);
+  await context.setOffline(false);
+
+  await expect(page.getByRole('heading', { name: 'Meera Iyer' })).toBeVisible();
+  await expectStored(owner, '/enquiries', [{ customerId: meera.id }]);
+  await expectStored(owner, '/customers', [{ id: meera.id }]);
+});
+
 test('a full enquiry takes at most ten taps', async ({ page, owner, signIn }) => {
   await signIn(owner);
   const taps = await countTaps(page);

@@ -7,6 +7,13 @@ export { newId } from './runtime.js';
 /** Creates a record from its create body (`id` is made if missing), and resolves with it as it now shows. */
 export const createRecord = async (resource, body) => currentAccount().createRecord(resource, body);
 
+/** Creates the customer of a new enquiry, unless the server turns out to know them. `caller` is what was typed. */
+export const createCaller = async (body, caller) =>
+  currentAccount().createRecord('customers', body, { caller });
+
+/** Runs several saves, and what follows from them, before any is drawn or sent. */
+export const together = async (task) => currentAccount().together(task);
+
 /**
  * Sends the `fields` that differ from `record`: pass the record as the form opened it, so that a
  * colleague's edits survive and a clash of lines is seen. Resolves with the record to pass next time.
@@ -28,6 +35,9 @@ export const updateBusiness = async (fields) => currentAccount().updateBusiness(
 
 /** Copies a picture (a file or data URI) out of the cache and queues its upload. Resolves with its key. */
 export const queueMedia = async ({ uri, type }) => currentAccount().queueMedia({ uri, type });
+
+/** Takes back a queued picture, unless it has been sent or a queued change shows it. */
+export const withdrawMedia = async (key) => currentAccount().withdrawMedia(key);
 
 async function settle(task) {
   await task(currentAccount().outbox);

@@ -6,7 +6,7 @@ import { heldMatches, mergePages, openCounts, setCovers, todoOf } from './core/l
 import { SYNCED } from './core/store.js';
 import { useParams, useServerPages, useServerValue } from './queries.js';
 import { currentAccount, session, syncNow } from './runtime.js';
-import { useAccount, useNow, useShown, useSignal } from './watching.js';
+import { useAccount, useNow, useShown, useShownSignal } from './watching.js';
 
 /** Reads show the server's data with pending changes laid over it; such records have `pending: true`. */
 
@@ -100,7 +100,7 @@ export function useList(resource, query, { enabled = true } = {}) {
     params,
     asksServer,
   );
-  const offline = !useSignal(session.client.online);
+  const offline = !useShownSignal(session.client.online);
 
   const { items, total } = useMemo(() => {
     if (!enabled || !account) return { items: NONE, total: 0 };
@@ -131,7 +131,7 @@ export function useTodo(query) {
   const now = useNow();
   const synced = useShown(hasSet);
   const asksServer = !useShown(hasWholeSet);
-  const offline = !useSignal(session.client.online);
+  const offline = !useShownSignal(session.client.online);
   const { pages, error, refetch, ...paging } = useServerPages(
     'enquiries',
     ENDPOINTS.todo,
@@ -194,7 +194,7 @@ export function useEnquiryCounts(query) {
 
 /** The queued changes that the server has not taken, oldest first. A parked one has `problem`. */
 export function usePendingChanges() {
-  const changes = useSignal(useAccount()?.outbox.changes) ?? NONE;
+  const changes = useShown(({ outbox }) => outbox.changes.get()) ?? NONE;
   return useMemo(() => changes.filter((change) => !change.sent), [changes]);
 }
 

@@ -26,11 +26,29 @@ export function useFocused() {
   return useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
 }
 
+/** A screen that is behind another is not drawn again, even on leaving; it catches up when it returns. */
+function useInFront(subscribe, read) {
+  const navigation = useContext(NavigationContext);
+  const subscribeInFront = useCallback(
+    (listener) => {
+      const stops = [
+        subscribe(() => (navigation?.isFocused() ?? true) && listener()),
+        navigation?.addListener('focus', listener),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation, subscribe],
+  );
+  return useSyncExternalStore(subscribeInFront, read);
+}
+
+/** Like `useSignal`, but current only while the screen is in front. */
+export const useShownSignal = (signal) => useInFront(signal?.subscribe ?? never, signal?.get ?? nothing);
+
 /** What `select(account)` gives, kept current while the screen is in front. It must give stable values. */
 export function useShown(select) {
   const account = useAccount();
-  const subscribe = useFocused() && account ? account.view.changed.subscribe : never;
-  return useSyncExternalStore(subscribe, () => (account ? select(account) : undefined));
+  return useInFront(account?.view.changed.subscribe ?? never, () => (account ? select(account) : undefined));
 }
 
 let shownTime = Date.now();
@@ -57,4 +75,4 @@ function everyMinute(listener) {
 }
 
 /** The time in epoch milliseconds, moving on once a minute. */
-export const useNow = () => useSyncExternalStore(useFocused() ? everyMinute : never, currentMinute);
+export const useNow = () => useInFront(everyMinute, currentMinute);

@@ -1,6 +1,6 @@
 import { formatPhone } from '@bilty/domain/phone.js';
 import { isOpen, openStage } from '@bilty/domain/statuses.js';
-import { useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import {
   Button,
@@ -53,6 +53,26 @@ function Papers({ enquiry, quotations }) {
   );
 }
 
+function DuplicateNotice({ enquiry, onMerge }) {
+  const [duplicate] = useDuplicates(enquiry);
+  if (!duplicate) return null;
+  return (
+    <Notice action={{ title: 'Merge', onPress: onMerge }}>
+      {duplicate.number ?? 'Another enquiry'} is open on the same number.
+    </Notice>
+  );
+}
+
+/** Drawn just after the screen's first paint, which then need not wait for it. */
+function AfterOpening({ children }) {
+  const [opened, setOpened] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => startTransition(() => setOpened(true)));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return opened ? children : null;
+}
+
 function Footer({ enquiry, offered, onLose, onQuote }) {
   const { accept, accepting } = useQuotationDecision(offered);
   const [reopen] = useAction(async () => {
@@ -77,7 +97,6 @@ function Enquiry({ navigation, enquiry, refresh }) {
   const now = useNow();
   const [sheet, setSheet] = useState(null);
   const quotations = useList('quotations', { enquiryId: id }).items;
-  const [duplicate] = useDuplicates(enquiry);
   const open = isOpen(enquiry);
   const canReopen = status === 'lost' && customerPhone && !mergedIntoId;
   const show = (name) => () => setSheet(name);
@@ -154,15 +173,13 @@ function Enquiry({ navigation, enquiry, refresh }) {
         </Notice>
       )}
       <Summary enquiry={enquiry} onSchedule={show('schedule')} onQuote={quote} />
-      {duplicate && (
-        <Notice action={{ title: 'Merge', onPress: show('merge') }}>
-          {duplicate.number ?? 'Another enquiry'} is open on the same number.
-        </Notice>
-      )}
-      <NextSteps enquiry={enquiry} />
-      <Papers enquiry={enquiry} quotations={quotations} />
-      <Particulars enquiry={enquiry} />
-      <History enquiry={enquiry} />
+      <AfterOpening>
+        <DuplicateNotice enquiry={enquiry} onMerge={show('merge')} />
+        <NextSteps enquiry={enquiry} />
+        <Papers enquiry={enquiry} quotations={quotations} />
+        <Particulars enquiry={enquiry} />
+        <History enquiry={enquiry} />
+      </AfterOpening>
       {sheet === 'schedule' && <MenuSheet title="Schedule" actions={plans} onClose={close} />}
       {sheet === 'assign' && <AssignSheet enquiries={[enquiry]} onClose={close} />}
       {sheet === 'merge' && <MergeSheet enquiry={enquiry} onClose={close} />}

@@ -22,7 +22,7 @@ import {
 } from '../../components';
 import { useSession } from '../../context/SessionContext';
 import { useSchemaForm } from '../../hooks';
-import { newId } from '../../services/changes';
+import { newId, together } from '../../services/changes';
 import { useNow, useRecord } from '../../services/reads';
 import { NewCaller, SavedCaller } from './CallerFields';
 import { MoreFields } from './MoreFields';
@@ -113,11 +113,13 @@ function NewEnquiry({ navigation, customer, paste }) {
     if (Object.keys(lead).length === 0) toast.info('No details were found in this message.');
   }
 
-  const save = form.submit(async (values) => {
-    await saveNewEnquiry(values, known, ids);
-    toast.success('Enquiry saved');
-    navigation.replace('EnquiryDetail', { id: ids.enquiry });
-  });
+  const save = form.submit((values) =>
+    together(async () => {
+      await saveNewEnquiry(values, known, ids);
+      toast.success('Enquiry saved');
+      navigation.replace('EnquiryDetail', { id: ids.enquiry });
+    }),
+  );
 
   return (
     <Screen

@@ -1,8 +1,7 @@
 import { LIMITS, requiredText } from '@bilty/domain/schemas/fields.js';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
-import { Button, Card, Section, Sheet, TextField, Timeline } from '../../components';
-import { useSchemaForm } from '../../hooks';
+import { Card, FormSheet, Section, TextField, Timeline } from '../../components';
 import { logActivity } from '../../services/changes';
 import { useList, useMembers, useNow } from '../../services/reads';
 import { ListsState } from '../../components/ListsState';
@@ -11,20 +10,18 @@ import { timelineOf } from './timeline';
 const schema = z.object({ note: requiredText(LIMITS.note, 'Write the note') });
 
 function NoteSheet({ enquiryId, onClose }) {
-  const form = useSchemaForm({ schema, defaults: { note: '' }, draftKey: `note:${enquiryId}` });
-  const save = form.submit(async ({ note }) => {
-    await logActivity({ enquiryId, kind: 'note', note });
-    onClose();
-  });
   return (
-    <Sheet
+    <FormSheet
       title="Add a note"
-      form={form}
+      schema={schema}
+      defaults={{ note: '' }}
+      draftKey={`note:${enquiryId}`}
+      action="Save note"
+      onSave={({ note }) => logActivity({ enquiryId, kind: 'note', note })}
       onClose={onClose}
-      footer={<Button title="Save note" busy={form.busy} onPress={save} />}
     >
       <TextField name="note" label="Note" multiline autoFocus />
-    </Sheet>
+    </FormSheet>
   );
 }
 

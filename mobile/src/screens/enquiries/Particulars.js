@@ -14,6 +14,7 @@ export function Particulars({ enquiry }) {
         <Card>
           <Facts
             items={[
+              ['Name', enquiry.customerName],
               ['Mobile', formatPhone(customerPhone) || 'Deleted'],
               ['Second number', formatPhone(enquiry.customerAltPhone)],
               ['Pickup address', enquiry.pickupAddress],

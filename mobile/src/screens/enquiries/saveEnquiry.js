@@ -1,14 +1,15 @@
 import { contactPart, customerGains, movePart, suggestedState } from '@bilty/domain/enquiry-capture.js';
 import { followUpAt } from '@bilty/domain/follow-up-times.js';
-import { createRecord, updateRecord } from '../../services/changes';
+import { createCaller, createRecord, updateRecord } from '../../services/changes';
 
 /** `ids` stay the same for as long as the form is open, so saving again after a failure doubles nothing. */
 export async function saveNewEnquiry(values, known, ids) {
   const { followUp, assigneeId, stateCode, fromCity } = values;
   const customerId = known?.id ?? ids.customer;
   if (customerId === ids.customer) {
+    const contact = contactPart(values);
     const state = stateCode ?? suggestedState(fromCity);
-    await createRecord('customers', { ...contactPart(values), id: customerId, stateCode: state });
+    await createCaller({ ...contact, id: customerId, stateCode: state }, { ...contact, fromCity });
   } else {
     await updateRecord('customers', known, customerGains(known, values));
   }

@@ -24,9 +24,12 @@ function goodsOf({ goodsType, hasVehicle }) {
   return goodsType ? `${goodsType} with vehicle` : 'Vehicle';
 }
 
-/** "3 BHK with vehicle · 18 Jan". */
-export const moveOf = (enquiry, now) =>
-  dotted(goodsOf(enquiry), enquiry.moveDate ? formatDay(enquiry.moveDate, dayOf(now)) : 'Date not fixed');
+/** "3 BHK with vehicle · 18 Jan", or "Moves 18 Jan" when the goods are not known. */
+export function moveOf(enquiry, now) {
+  const goods = goodsOf(enquiry);
+  const day = enquiry.moveDate && formatDay(enquiry.moveDate, dayOf(now));
+  return day && !goods ? `Moves ${day}` : dotted(goods, day ?? 'Date not fixed');
+}
 
 /** For the middle of a sentence: "at 9 am", "yesterday, 5 pm", "4 Jan, 6 pm". */
 function when(at, now) {

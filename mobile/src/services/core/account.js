@@ -1,5 +1,6 @@
 import { TIMEOUTS } from './client.js';
 import { createIssuing } from './issuing.js';
+import { findKnownCaller } from './known-caller.js';
 import { createOutbox } from './outbox.js';
 import { requestFor } from './queue-rules.js';
 import { createSaving } from './saving.js';
@@ -39,6 +40,8 @@ export async function openAccount({ client, memberId, profile: known, onProfile,
     const { kind, resource, id, key, body } = change;
     if (kind === 'media')
       return call(fileRequest('/media', await files.part(memberId, id, body.type), { key: id }));
+    const known = change.caller && (await findKnownCaller({ call, store }, change));
+    if (known && (await outbox.redirect(change.slot, known))) return;
     try {
       const answer = await call({ ...requestFor(change), headers: { 'Idempotency-Key': key } });
       if (kind === 'remove') store.forget(resource, id);

@@ -2,14 +2,15 @@ import { RESOURCES } from '@bilty/domain/resources.js';
 
 /**
  * A change is `{slot, order, key, kind, resource, id, body, at, label}`, where `key` is its
- * Idempotency-Key. A refused one gains `problem`; one that the server took gains `sent`.
+ * Idempotency-Key. A refused one gains `problem`; one that the server took gains `sent`. The new
+ * customer of an enquiry also has `caller`.
  */
 
 const REFERENCES = ['customerId', 'enquiryId', 'jobId', 'logoKey', 'signatureKey', 'photoKeys'];
 
 export const makesRecord = (change) => change.kind === 'create' || change.kind === 'media';
 
-const refersTo = (change, id) => REFERENCES.flatMap((field) => change.body[field] ?? []).includes(id);
+export const refersTo = (change, id) => REFERENCES.flatMap((field) => change.body[field] ?? []).includes(id);
 
 const waitsFor = (change, earlier) =>
   change.id === earlier.id || (makesRecord(earlier) && refersTo(change, earlier.id));

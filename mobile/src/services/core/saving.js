@@ -73,22 +73,23 @@ export function createSaving({ outbox, view, store, files, memberId, newId, now,
   const save = (task, result = () => {}) =>
     lock('save', async () => {
       await task();
-      onSaved();
+      if (!view.isHeld()) onSaved();
       return result();
     });
 
   // A double tap, or a form saved again after a failure, names a record that already exists.
-  function createRecord(resource, body) {
+  function createRecord(resource, body, extra) {
     const id = body.id ?? newId();
     const held = () => view.find(resource, id);
     const again = () =>
       resource !== 'history' && resource !== 'comments' && update(resource, held(), known(body));
     const known = (fields) => Object.fromEntries(Object.entries(fields).filter(([name]) => name in held()));
-    return save(() => (held() ? again() : add('create', resource, id, { ...body, id })), held);
+    return save(() => (held() ? again() : add('create', resource, id, { ...body, id }, extra)), held);
   }
 
   return {
     createRecord,
+    together: (task) => view.hold(task).finally(onSaved),
     logActivity: (body) => createRecord('history', body),
     updateRecord: (resource, record, fields) =>
       save(
@@ -117,5 +118,6 @@ export function createSaving({ outbox, view, store, files, memberId, newId, now,
       await save(() => add('media', 'media', key, { type }));
       return key;
     },
+    withdrawMedia: (key) => save(() => outbox.withdraw(key)),
   };
 }

@@ -27,13 +27,16 @@ export function createView({ store, changes, profile, memberId, now }) {
   const lists = new Map();
   let laid = new Map();
   let business = null;
+  let holds = 0;
+
+  const announce = () => holds === 0 && changed.set(changed.get() + 1);
 
   function update() {
     business = keepSame(business, businessWith(profile.get().business, changes.get()));
     const next = layOver(store, changes.get(), { business, memberId });
     for (const [resource, records] of next) next.set(resource, reusing(laid.get(resource), records));
     laid = next;
-    changed.set(changed.get() + 1);
+    announce();
   }
 
   function asOf(today, resource, record) {
@@ -71,6 +74,17 @@ export function createView({ store, changes, profile, memberId, now }) {
     find,
     all,
     business: () => business,
+    isHeld: () => holds > 0,
+    /** Tells the screens of all that `task` changes at once, when it ends. */
+    async hold(task) {
+      holds += 1;
+      try {
+        return await task();
+      } finally {
+        holds -= 1;
+        announce();
+      }
+    },
     /** Whether a queued change bears on the record, so that the server's lists may not show it yet. */
     isLaid: (resource, id) => laid.get(resource)?.has(id) ?? false,
   };
