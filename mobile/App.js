@@ -13,9 +13,9 @@ export default function App() {
       <SafeAreaProvider>
         <KeyboardProvider>
           <SessionProvider>
+            <Navigation />
+            <RemindersHost />
             <SyncProvider>
-              <Navigation />
-              <RemindersHost />
               <ContactHost />
               <DialogHost />
               <ToastHost />

@@ -42,7 +42,8 @@ export function List({ list, renderItem, empty, header, sectionOf, ...props }) {
       ListFooterComponent={items.length > 0 ? <End list={list} /> : null}
       onEndReached={() => list.hasMore && list.loadMore()}
       onEndReachedThreshold={1.5}
-      initialNumToRender={8}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
       windowSize={9}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { colors } from '../constants/theme';
 import styles from '../styles/SearchBoxStyles';
@@ -7,10 +7,10 @@ import { Icon } from './Icon';
 
 const PAUSE_MS = 150;
 
-/** Holds its own text and reports it after a pause, so a slow list never holds up a key. */
+/** Holds its own text and reports it after a pause, as work that can wait, so a slow list never holds up a key. */
 export function SearchBox({ placeholder, label = 'Search', initial = '', onSearch, autoFocus }) {
   const [text, setText] = useState(initial);
-  const report = useEffectEvent((query) => onSearch(query));
+  const report = useEffectEvent((query) => startTransition(() => onSearch(query)));
 
   useEffect(() => {
     const timer = setTimeout(() => report(text.trim()), PAUSE_MS);

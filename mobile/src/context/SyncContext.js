@@ -1,17 +1,17 @@
 import { createContext, useContext, useMemo } from 'react';
 import { usePendingChanges } from '../services/reads.js';
 import { session, syncNow } from '../services/runtime.js';
-import { useAccount, useShown, useSignal } from '../services/watching.js';
+import { useAccount, useShown, useShownSignal } from '../services/watching.js';
 
 const SyncContext = createContext(null);
 
-/** Tells the screens how the phone stands with the server. */
+/** Says how the phone stands with the server. Each screen has its own, so that those behind stay still. */
 export function SyncProvider({ children }) {
-  const online = useSignal(session.client.online);
+  const online = useShownSignal(session.client.online);
   const changes = usePendingChanges();
   const pendingCount = changes.length;
   const parkedCount = changes.filter((change) => change.problem).length;
-  const syncedAt = useSignal(useAccount()?.sync.syncedAt) ?? null;
+  const syncedAt = useShownSignal(useAccount()?.sync.syncedAt) ?? null;
   const cutShort = useShown(({ store }) => store.state().cutShort) ?? false;
 
   const value = useMemo(

@@ -5,6 +5,9 @@ import { useForm } from 'react-hook-form';
 import { changedFields } from './changedFields';
 import { useFormDraft } from './useFormDraft';
 
+/** Most saves are over sooner, and drawing the whole form as busy would only delay them. */
+const BUSY_AFTER_MS = 150;
+
 const copyOf = (values) => JSON.parse(JSON.stringify(values));
 
 /** `{values}` as the schema reads them, or `{fields}` with the same messages that the server gives. */
@@ -24,7 +27,9 @@ function resolver(typed, rules, options) {
 /** A react-hook-form form checked by a domain schema. LOOK.md describes its use. */
 export function useSchemaForm({ schema, check, defaults = {}, draftKey }) {
   const rules = { schema, check };
-  const form = useForm({ defaultValues: defaults, resolver, context: rules, shouldFocusError: false });
+  const [faulted, setFaulted] = useState(false);
+  const mode = faulted ? 'onChange' : 'onSubmit';
+  const form = useForm({ defaultValues: defaults, resolver, context: rules, mode });
   const [focusers] = useState(() => new Map());
   const [failure, setFailure] = useState(null);
   const [busy, setBusy] = useState(false);
@@ -35,6 +40,7 @@ export function useSchemaForm({ schema, check, defaults = {}, draftKey }) {
 
   function showErrors(fields) {
     const names = Object.keys(fields);
+    setFaulted(true);
     names.forEach((name) => form.setError(name, { type: 'invalid', message: fields[name] }));
     const [, focus] = [...focusers].find(([name]) => names.includes(name)) ?? [];
     focus?.();
@@ -55,15 +61,17 @@ export function useSchemaForm({ schema, check, defaults = {}, draftKey }) {
     await draft.forget();
   }
 
+  // Not through `handleSubmit`, which draws every field again before it calls anything.
   const submit = (onValid) => async () => {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    const waiting = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
     setFailure(null);
-    await form.handleSubmit(
-      (values) => save(onValid, values),
-      () => showErrors(read(rules, form.getValues()).fields ?? {}),
-    )();
+    if (faulted) form.clearErrors();
+    const { values, fields } = read(rules, form.getValues());
+    if (fields) showErrors(fields);
+    else await save(onValid, values);
+    clearTimeout(waiting);
     running.current = false;
     setBusy(false);
   };
@@ -71,6 +79,7 @@ export function useSchemaForm({ schema, check, defaults = {}, draftKey }) {
   function restart(values) {
     saved.current = values;
     form.reset(values);
+    setFaulted(false);
     setFailure(null);
     return draft.forget();
   }

@@ -59,6 +59,16 @@ test.each(['12.345', '1e5'])('"%s" is refused under its field and stays as typed
   expect(save).not.toHaveBeenCalled();
 });
 
+test('an error goes as soon as its field is put right', async () => {
+  await openForm(jest.fn());
+  await type('Amount', '1e5');
+  await press('Save');
+  await type('Amount', '1e6');
+  expect(screen.getByText(/Enter an amount like/)).toBeOnTheScreen();
+  await type('Amount', '100');
+  expect(screen.queryByText(/Enter an amount like/)).toBeNull();
+});
+
 test('a second tap during a save is ignored', async () => {
   const save = jest.fn(() => new Promise(() => {}));
   await openForm(save);

@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { colors } from '../constants/theme';
 import { useSession } from '../context/SessionContext';
+import { SyncProvider } from '../context/SyncContext';
 import { linkingFor } from './linking';
 import { navigationRef } from './navigationRef';
 import { SCREENS, STACKS, TABS } from './routes';
@@ -27,6 +28,9 @@ const THEME = {
 const OPTIONS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: (options) => (options?.title ? `${options.title} · Bilty` : 'Bilty') };
 
+// Never one inside another: React would run the inner one's readers whenever the outer one changed.
+const withSync = ({ children }) => <SyncProvider>{children}</SyncProvider>;
+
 /** Going to a tab returns to the tabs; by default it would push a second set of them. */
 const returningToTabs = (router) => ({
   getStateForAction(state, action, options) {
@@ -41,7 +45,12 @@ const returningToTabs = (router) => ({
 
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={OPTIONS} backBehavior="history" tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={OPTIONS}
+      screenLayout={withSync}
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map((name) => (
         <Tab.Screen key={name} name={name} component={SCREENS[name]} />
       ))}
@@ -61,9 +70,13 @@ function Routes({ status }) {
     >
       <StatusBar style="light" />
       <Stack.Navigator screenOptions={OPTIONS} UNSTABLE_router={returningToTabs}>
-        {STACKS[status].map((name) => (
-          <Stack.Screen key={name} name={name} component={name === 'Tabs' ? Tabs : SCREENS[name]} />
-        ))}
+        {STACKS[status].map((name) =>
+          name === 'Tabs' ? (
+            <Stack.Screen key={name} name={name} component={Tabs} />
+          ) : (
+            <Stack.Screen key={name} name={name} component={SCREENS[name]} layout={withSync} />
+          ),
+        )}
       </Stack.Navigator>
     </NavigationContainer>
   );
