@@ -6,7 +6,6 @@ export default StyleSheet.create({
   others: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.md },
   other: {
     flexGrow: 1,
-    flexBasis: '40%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card, Icon, Row, Text, Touch } from '../../components';
 import { openFigure } from '../../components/openFigure';
 import { tones } from '../../constants/theme';
 import styles from '../../styles/AttentionStyles';
+
+const NARROWEST = 130;
 
 const TILES = {
   overdue: { icon: 'alert-circle-outline', tone: 'red' },
@@ -15,8 +17,13 @@ const TILES = {
 
 function Lesser({ item: { key, text }, onPress }) {
   const { icon, tone } = TILES[key];
+  const flexBasis = NARROWEST * useWindowDimensions().fontScale;
   return (
-    <Touch label={text} onPress={onPress} style={[styles.other, { backgroundColor: tones[tone].tint }]}>
+    <Touch
+      label={text}
+      onPress={onPress}
+      style={[styles.other, { flexBasis, backgroundColor: tones[tone].tint }]}
+    >
       <Icon name={icon} size={18} color={tones[tone].ink} />
       <Text variant="small" tone={tone} style={styles.words}>
         {text}
@@ -25,14 +32,18 @@ function Lesser({ item: { key, text }, onPress }) {
   );
 }
 
-/** The most pressing item leads. The rest are small, so that the figures stay on the first screen. */
-export function Attention({ items: [first, ...others] }) {
+/** One or two items get a row each. Of more, only the first does, so that the figures stay on the first screen. */
+export function Attention({ items }) {
   const navigation = useNavigation();
-  if (!first) return null;
+  if (items.length === 0) return null;
+  const leading = items.length > 2 ? 1 : 2;
+  const others = items.slice(leading);
   const open = (item) => () => openFigure(navigation, item.opens);
   return (
     <Card style={styles.card}>
-      <Row {...TILES[first.key]} title={first.text} label={first.text} onPress={open(first)} />
+      {items.slice(0, leading).map((item) => (
+        <Row key={item.key} {...TILES[item.key]} title={item.text} label={item.text} onPress={open(item)} />
+      ))}
       {others.length > 0 && (
         <View style={styles.others}>
           {others.map((item) => (

@@ -1,8 +1,9 @@
-import { dayOf, formatDay, formatWhen, ist } from '@bilty/domain/days.js';
+import { dayOf, formatDay, ist } from '@bilty/domain/days.js';
 import { useNavigation } from '@react-navigation/native';
-import { Loaded, Notice, Screen, Section } from '../../components';
+import { Loaded, Screen, Section } from '../../components';
 import { Chart } from '../../components/Chart';
 import { FigureGrid } from '../../components/FigureGrid';
+import { LastUpdated } from '../../components/LastUpdated';
 import { openFigure } from '../../components/openFigure';
 import { ENDPOINTS } from '../../constants/endpoints';
 import { useSession } from '../../context/SessionContext';
@@ -12,8 +13,10 @@ import { Attention } from './Attention';
 import { FirstSteps } from './FirstSteps';
 import { Pipeline } from './Pipeline';
 import { Today } from './Today';
+import { useHeldWork } from './useHeldWork';
 
-function Overview({ answer, now }) {
+function Overview({ dashboard, now }) {
+  const answer = useHeldWork(dashboard, now);
   const navigation = useNavigation();
   const open = (opens) => openFigure(navigation, opens);
   const today = dayOf(now);
@@ -28,22 +31,20 @@ function Overview({ answer, now }) {
         count={answer.todayCount}
         opens={answer.todayOpens}
       />
+      <FigureGrid figures={answer.moves} />
       <Chart chart={answer.chart} onOpen={open} />
       <Section title="This month">
         <FigureGrid figures={answer.month} />
       </Section>
       <Pipeline stages={answer.pipeline} />
       {answer.unpaidTotal > 0 && <Chart chart={answer.dues} onOpen={open} />}
-      <Section title="Moves">
-        <FigureGrid figures={answer.moves} />
-      </Section>
     </>
   );
 }
 
 export function Home({ navigation }) {
   const { business, isOwner } = useSession();
-  const { online } = useSync();
+  const { pendingCount } = useSync();
   const now = useNow();
   const result = useAnswer(ENDPOINTS.dashboard);
   const go = (route) => () => navigation.navigate(route);
@@ -59,16 +60,10 @@ export function Home({ navigation }) {
       fab={{ title: 'Enquiry', onPress: go('EnquiryForm') }}
       onRefresh={result.refresh}
     >
-      {result.data && (!online || result.error) ? (
-        <Notice
-          tone="slate"
-          icon="time-outline"
-          action={online && { title: 'Retry', onPress: result.refresh }}
-        >
-          Figures last updated: {formatWhen(result.data.asOf, now)}
-        </Notice>
-      ) : null}
-      <Loaded result={result}>{(answer) => <Overview answer={answer} now={now} />}</Loaded>
+      <LastUpdated result={result}>
+        {pendingCount > 0 && '. Some do not count your pending changes yet.'}
+      </LastUpdated>
+      <Loaded result={result}>{(dashboard) => <Overview dashboard={dashboard} now={now} />}</Loaded>
     </Screen>
   );
 }

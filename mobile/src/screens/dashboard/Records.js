@@ -1,7 +1,8 @@
 import { formatMoneyBrief } from '@bilty/domain/money.js';
 import { countOf } from '@bilty/domain/reports/cells.js';
 import { RESOURCES } from '@bilty/domain/resources.js';
-import { dotted, Empty, List, RecordRow, Screen } from '../../components';
+import { dotted, Empty, List, Notice, RecordRow, Screen } from '../../components';
+import { useSync } from '../../context/SyncContext';
 import { useList } from '../../services/reads';
 
 const PLURALS = {
@@ -29,6 +30,7 @@ const SUM_LABELS = {
 
 function Listed({ resource, title = 'Records', sum = RESOURCES[resource].sums?.[0], ...filters }) {
   const list = useList(resource, { ...filters, sums: 'true' });
+  const { online } = useSync();
   // Only an owner's list comes with sums.
   const amount = list.sums?.[sum];
   const summary = dotted(
@@ -39,6 +41,11 @@ function Listed({ resource, title = 'Records', sum = RESOURCES[resource].sums?.[
     <Screen title={title} subtitle={list.status === 'ready' ? summary : undefined} scroll={false}>
       <List
         list={list}
+        header={
+          !online && (
+            <Notice tone="slate">Offline, this lists only the records that are on this phone.</Notice>
+          )
+        }
         renderItem={(record) => <RecordRow resource={resource} record={record} />}
         empty={{ message: `No ${PLURALS[resource]} count towards this figure.` }}
       />
