@@ -1,4 +1,4 @@
-import { atTime, DAY } from '#domain/days.js';
+import { atTime, DAY, HOUR } from '#domain/days.js';
 import { addJob, issueInvoice, issueReceipt, sendQuotation } from '../backend/testing/work.js';
 import { addCaller, card, catchHandOvers, plan } from './support/enquiries.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
@@ -35,6 +35,14 @@ test('each figure agrees with the list that it opens', async ({ page, owner, sig
     await seen(page, summary);
     await button(page, 'Back').click();
   }
+
+  await button(page, 'Not due: ₹3,720').click();
+  await seen(page, '2 invoices · ₹3,720 due');
+  await button(page, 'Back').click();
+  await button(page, 'Jan 2027: Revenue ₹4,720, Collected ₹1,000').click();
+  await button(page, '₹1,000 Collected · Jan 2027').click();
+  await seen(page, '1 receipt · ₹1,000 in all');
+  await button(page, 'Back').click();
 
   await figure(page, 'Unpaid invoices').click();
   await seen(page, 'Balance due ₹1,360');
@@ -97,6 +105,37 @@ test('offline, the last figures stay with their time and an enquiry can be added
   await expect(figure(page, 'Unpaid invoices')).toContainText('₹3,720');
   await button(page, 'Add enquiry').click();
   await expect(field(page, 'Mobile number')).toBeVisible();
+});
+
+test('today’s list and the counts follow the clock, and work done with no signal', async ({
+  page,
+  context,
+  owner,
+  signIn,
+  clock,
+}) => {
+  await plan(owner, await seedMonth(owner), atTime(clock.today(), 11));
+  await signIn(owner);
+  await seen(page, 'Today · 1');
+  await clock.advance(2 * HOUR);
+  await seen(page, '1 follow-up overdue');
+
+  await context.setOffline(true);
+  await card(page, 'Follow-up · Meera Iyer').click();
+  await button(page, 'Mark done').click();
+  await button(page, /^Tomorrow/).click();
+  await seen(page, 'No surveys or follow-ups left to do.');
+  await expect(button(page, /follow-up overdue/)).toHaveCount(0);
+
+  await button(page, 'Add enquiry').click();
+  await field(page, 'Mobile number').fill('9000000412');
+  await button(page, 'Save enquiry').click();
+  await seen(page, 'Number pending');
+  await button(page, 'Back').click();
+  await seen(page, 'Some do not count your pending changes yet.');
+  await expect(figure(page, 'Open enquiries')).toContainText('2 new');
+  await figure(page, 'Open enquiries').click();
+  await seen(page, '3 enquiries');
 });
 
 test('a new business gets first steps, and figures after its first enquiry', async ({

@@ -46,7 +46,7 @@ export function describeChange({ kind, value, earlier, lowerIsBetter }) {
   const size = Math.abs(difference);
   if (kind === 'percent')
     return { text: `${arrow} ${Math.round(size * 10) / 10} pts on ${earlier.label}`, tone };
-  if (earlier.value === 0) return { text: `${arrow} from nil on ${earlier.label}`, tone };
+  if (earlier.value === 0) return { text: `${earlier.label}: nil`, tone: 'slate' };
   const pct = Math.round((size * 100) / earlier.value);
   return { text: `${arrow} ${pct ? groupDigits(pct) : 'under 1'}% on ${earlier.label}`, tone };
 }

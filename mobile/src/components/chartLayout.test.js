@@ -20,8 +20,20 @@ test('a chart with no points, or only nil ones, has nothing to draw', () => {
 });
 
 test('a single point is labelled in crore', () => {
-  const { labels } = layOutChart(chartOf('trend', [1_400_000_000]), 300, 44);
+  const { labels } = layOutChart(chartOf('trend', [1_400_000_000]), 300);
   expect(labels.map(({ text }) => text)).toEqual(['1.4 Cr', '1 Dec']);
+});
+
+test('an axis has round steps', () => {
+  const { labels } = layOutChart(chartOf('trend', Array(12).fill(189_000_000)), 300);
+  expect(labels.slice(0, 3).map(({ text }) => text)).toEqual(['0', '10 L', '20 L']);
+});
+
+test('the two bars of a period stand closer to each other than to the next period', () => {
+  const point = { label: 'Dec', bars: [{ value: 3 }, { value: 2 }] };
+  const chart = { shape: 'trend', kind: 'count', series: ['Sent', 'Accepted'], points: Array(6).fill(point) };
+  const [sent, accepted, next] = layOutChart(chart, 330).bars;
+  expect(next.x - accepted.x).toBeGreaterThan(1.3 * (accepted.x - sent.x));
 });
 
 test('no label or bar leaves the chart', () => {
@@ -34,7 +46,7 @@ test('no label or bar leaves the chart', () => {
     .filter(hasBars);
   fc.assert(
     fc.property(charts, fc.integer({ min: 260, max: 1200 }), (chart, width) => {
-      const { bars, labels, height } = layOutChart(chart, width, 44);
+      const { bars, labels, height } = layOutChart(chart, width);
       const words = labels.map(({ text, x, y, anchor }) => ({
         x: x - text.length * DIGIT * STARTS[anchor],
         y: y - 10,
