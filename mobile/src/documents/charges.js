@@ -2,7 +2,7 @@ import { amountInWords } from '@bilty/domain/amount-in-words.js';
 import { formatMoney } from '@bilty/domain/money.js';
 import { lineAmount } from '@bilty/domain/totals.js';
 import { html } from './markup.js';
-import { joined, section, signatory, signatures, table } from './parts.js';
+import { payTo, section, signatory, signatures, table } from './parts.js';
 import { reverseChargeNote } from './sums.js';
 
 const figure = (label) => ({ label, right: true, tight: true });
@@ -36,7 +36,7 @@ export function charges(document, business, { beforeTotal, afterTotal = [] }) {
       <div>
         ${section('Amount in words', html`<strong>${amountInWords(document.total)}</strong>`)}
         ${document.reverseCharge && section('Reverse charge applies', reverseChargeNote(document))}
-        ${section('Pay to', joined([business.bankDetails, business.upiId && `UPI: ${business.upiId}`], '\n'))}
+        ${payTo(business)}
       </div>
       <div class="block">
         <table class="sums">

@@ -26,6 +26,10 @@ export const section = (heading, content) =>
     ${content}
   </section>`;
 
+/** Where a customer sends money. */
+export const payTo = ({ bankDetails, upiId }) =>
+  section('Pay to', joined([bankDetails, upiId && `UPI: ${upiId}`], '\n'));
+
 /** A box of `[label, value, {wide}?]`, four to a row. Facts without a value are left out. */
 export function facts(entries) {
   const known = entries.filter(([, value]) => isGiven(value));
