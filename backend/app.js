@@ -44,7 +44,7 @@ function acceptEmptyJson(app) {
 }
 
 /**
- * The whole server, not yet listening. `onCommit` hears of numbers taken and people erased.
+ * The whole server, not yet listening. `onCommit` hears of numbers taken, people erased and staff changed.
  * `checkReplies` holds every answer against its published schema, which tests do.
  */
 export async function buildApp({

@@ -61,6 +61,13 @@ onEachEngine('Customers', (backend) => {
       );
   });
 
+  it('counts every match of a search, however short the page', async () => {
+    for (const name of ['Asha Rao', 'Ravi Rao', 'Meena Iyer', 'Uma Rao', 'Dev Rao'])
+      await addCustomer(owner, { name });
+    for (const limit of [1, 3, 4, 5])
+      assert.equal((await owner.get(`/customers?q=rao&limit=${limit}`)).total, 4);
+  });
+
   it('refuses to delete a customer who has a job', async () => {
     await refused(409, owner, 'DELETE', `/customers/${(await addJob(owner)).customerId}`);
   });

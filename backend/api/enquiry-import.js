@@ -1,5 +1,4 @@
 import { importQuery, importResult } from '#domain/schemas/import.js';
-import { importEnquiries } from '../services/import.js';
 import { uploadedFile } from './support/upload.js';
 
 export default async function enquiryImportRoutes(app) {
@@ -9,7 +8,10 @@ export default async function enquiryImportRoutes(app) {
     querystring: importQuery,
     response: { 200: importResult },
   };
-  app.post('/enquiries/import', { schema }, async (request) =>
-    importEnquiries(request.ctx, (await uploadedFile(request)).bytes, request.query),
-  );
+  app.post('/enquiries/import', { schema }, async (request) => {
+    const { bytes } = await uploadedFile(request);
+    // The readers of spreadsheets and dates take much memory, and most days nobody imports.
+    const { importEnquiries } = await import('../services/import.js');
+    return importEnquiries(request.ctx, bytes, request.query);
+  });
 }

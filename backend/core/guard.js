@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { forbidden, invalid, Refusal, unauthorized } from './errors.js';
 
 /** Who is calling, read from the database on each request so that a removal takes effect at once. */
-export function callerFinder(db) {
+function callerFinder(db) {
   const compiled = db
     .selectFrom('sessions as s')
     .leftJoin('members as m', (join) =>

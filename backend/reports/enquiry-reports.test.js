@@ -3,9 +3,7 @@ import { beforeEach, it } from 'node:test';
 import { DAY, HOUR, MINUTE, toIso } from '#domain/days.js';
 import { onEachEngine } from '../testing/harness.js';
 import * as work from '../testing/work.js';
-import { cellsIn, figureIn, reportOf } from './testing/asking.js';
-
-const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
+import { JANUARY, cellsIn, figureIn, reportOf } from './testing/asking.js';
 
 onEachEngine('Operational reports', (backend) => {
   let owner;

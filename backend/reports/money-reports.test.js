@@ -3,10 +3,9 @@ import { beforeEach, it } from 'node:test';
 import { addDays } from '#domain/days.js';
 import { onEachEngine } from '../testing/harness.js';
 import * as work from '../testing/work.js';
-import { cellsIn, figureIn, reportOf, sheetOf } from './testing/asking.js';
+import { JANUARY, cellsIn, figureIn, reportOf, sheetOf } from './testing/asking.js';
 
 const DECEMBER = { from: '2026-12-01', to: '2026-12-31' };
-const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 
 onEachEngine('Financial reports', (backend) => {
   const setClock = (time) => backend.clock.set(`${time}:00+05:30`);

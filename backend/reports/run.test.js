@@ -3,9 +3,8 @@ import { before, it } from 'node:test';
 import { REPORTS } from '#domain/reports/catalogue.js';
 import { onEachEngine, refused } from '../testing/harness.js';
 import * as work from '../testing/work.js';
-import { cellsIn, reportOf, reportPath, sheetOf } from './testing/asking.js';
+import { JANUARY, cellsIn, reportOf, reportPath, sheetOf } from './testing/asking.js';
 
-const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 const FINANCIAL = ['revenue', 'collections', 'outstanding', 'gst', 'customers', 'statement'];
 const OPERATIONAL = Object.keys(REPORTS).filter((type) => !FINANCIAL.includes(type));
 const LISTED = Object.keys(REPORTS).filter((type) => REPORTS[type].listed);

@@ -57,8 +57,8 @@ export async function exportBusiness(ctx) {
   // A failure cuts the download off, so that half an export never passes for a whole one.
   const fail = (error) => zip.outputStream.destroy(error);
   zip.on('error', fail);
-  const add = (path, chunks, options) =>
-    zip.addReadStreamLazy(path, { mtime: new Date(ctx.now), ...options }, (give) =>
+  const add = (path, chunks, compressionLevel = 2) =>
+    zip.addReadStreamLazy(path, { mtime: new Date(ctx.now), compressionLevel }, (give) =>
       give(null, Readable.from(chunks, { objectMode: false }).on('error', fail)),
     );
 
@@ -70,8 +70,7 @@ export async function exportBusiness(ctx) {
       csvOf(inReadingOrder(columns), inBatches(rowsOf(ctx, name).select(columns), key.slice(1))),
     );
   }
-  for (const { key, type } of pictures)
-    add(`media/${key}.${EXTENSIONS[type]}`, pictureOf(ctx, key), { compress: false });
+  for (const { key, type } of pictures) add(`media/${key}.${EXTENSIONS[type]}`, pictureOf(ctx, key), 0);
   zip.end();
   return zip.outputStream;
 }

@@ -6,7 +6,7 @@ import { isOwner } from '../core/guard.js';
 import { asRecords, rowsWhere, selectRecord } from './reading.js';
 
 /** A cursor is the last row's place in the order: some whole numbers, then its id. */
-export const toCursor = (place) => place.join('_');
+const toCursor = (place) => place.join('_');
 
 export function fromCursor(cursor, numbers) {
   if (!new RegExp(`^(\\d{1,15}_){${numbers}}[0-9a-f-]{36}$`).test(cursor)) {

@@ -14,7 +14,7 @@ export const FROM_CUSTOMER = { customerName: 'name', customerPhone: 'phone', cus
 const FROM_ENQUIRY = { scheduleItems: ['fromCity', 'toCity', 'goodsType'] };
 
 /** Rows that stay for the sake of past figures, and that nobody can read. */
-export const visible = (resource) => (resource === 'customers' ? [isNull('erasedAt')] : []);
+const visible = (resource) => (resource === 'customers' ? [isNull('erasedAt')] : []);
 
 function selection(resource, leftOut) {
   const columns = Object.keys(RECORDS[resource].shape)

@@ -97,7 +97,7 @@ export async function deleteRow(tx, resource, id) {
   return id;
 }
 
-export const rowExists = async (tx, resource, id) =>
+const rowExists = async (tx, resource, id) =>
   Boolean(await rowsOf(tx, resource).select('id').where('id', '=', id).executeTakeFirst());
 
 /** A write that adds the record `id`, unless an earlier try already has. Resolves to the id. */

@@ -8,12 +8,11 @@ import { rowsWhere } from '../../services/reading.js';
  */
 
 /** Filters as a query string holds them. An array is a choice of several, and what is empty is left out. */
-export const asParameters = (filters) =>
-  Object.fromEntries(
-    Object.entries(filters).flatMap(([name, value]) =>
-      value === undefined || value === null ? [] : [[name, String(value)]],
-    ),
-  );
+export function asParameters(filters) {
+  const parameters = {};
+  for (const name in filters) if ((filters[name] ?? null) !== null) parameters[name] = String(filters[name]);
+  return parameters;
+}
 
 export const list = (resource, title, filters) => ({
   kind: 'list',

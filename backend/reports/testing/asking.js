@@ -1,5 +1,7 @@
 import Papa from 'papaparse';
 
+export const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
+
 export const reportPath = (type, query) => `/reports/${type}?${new URLSearchParams(query)}`;
 
 export const reportOf = (api, type, query) => api.get(reportPath(type, query));
