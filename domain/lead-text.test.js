@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { DEFAULT_SOURCES, GOODS_TYPES } from './defaults.js';
 import { readLead } from './lead-text.js';
-import { EXAMPLES } from './lead/examples.js';
+import { EXAMPLES } from './testing/lead-examples.js';
 import { MAX_LEAD_LENGTH } from './lead/message.js';
 
 const TODAY = '2027-01-06';

@@ -1,8 +1,8 @@
 import { MINUTE, toMs } from './days.js';
 
-export const NOTICE = 30 * MINUTE;
+const NOTICE = 30 * MINUTE;
 /** iOS keeps 64 waiting notifications and silently drops the rest. */
-export const MOST_REMINDERS = 60;
+const MOST_REMINDERS = 60;
 
 /** Moving an item makes a new reminder; any other change to it does not. */
 const keyOf = (item) => `${item.id}@${toMs(item.at)}`;

@@ -1,7 +1,7 @@
 import { HOUR, toMs } from './days.js';
 
 /** The time that one survey takes, with the ride to the next. */
-export const SURVEY_SPAN = HOUR;
+const SURVEY_SPAN = HOUR;
 
 const isOpenSurvey = (item) => item.type === 'survey' && !item.done;
 

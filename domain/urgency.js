@@ -2,7 +2,7 @@ import { anyOf, isNull, matches } from './conditions.js';
 import { addDays, dayOf, endOfDay, toIso, toMs } from './days.js';
 import { isOpen } from './statuses.js';
 
-export const EXPIRY_WARNING_DAYS = 2;
+const EXPIRY_WARNING_DAYS = 2;
 
 export const URGENCY_LABELS = {
   overdue: 'Overdue',
