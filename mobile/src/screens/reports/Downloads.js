@@ -9,14 +9,17 @@ import { reportName, reportPage } from '../../documents/report';
 import { useAction } from '../../hooks';
 import { download, send } from '../../services/online';
 
-/** Both files are asked for afresh, with every row, in the order on screen. */
-export function Downloads({ report, query }) {
+/**
+ * Both files are asked for afresh, with every row, in the order on screen. The PDF holds every table, and
+ * the CSV the one on show: `summary`, or else the main one.
+ */
+export function Downloads({ report, summary, query }) {
   const { business } = useSession();
   const path = `/reports/${report.type}`;
 
-  const [saveCsv, savingCsv] = useAction(async () => {
-    const { bytes } = await download(path, { ...query, format: 'csv' });
-    await shareFile({ name: `${reportName(report)}.csv`, type: 'text/csv', content: bytes });
+  const [saveCsv, savingCsv] = useAction(async (table) => {
+    const { bytes } = await download(path, { ...query, format: 'csv', table: table?.key });
+    await shareFile({ name: `${reportName(report, table)}.csv`, type: 'text/csv', content: bytes });
   });
 
   const [savePdf, savingPdf] = useAction(async () => {
@@ -34,7 +37,12 @@ export function Downloads({ report, query }) {
 
   return (
     <Columns>
-      <OnlineButton variant="secondary" title="Download CSV" busy={savingCsv} onPress={saveCsv} />
+      <OnlineButton
+        variant="secondary"
+        title="Download CSV"
+        busy={savingCsv}
+        onPress={() => saveCsv(summary)}
+      />
       <OnlineButton
         title={report.type === 'statement' ? 'Share PDF' : 'Download PDF'}
         busy={savingPdf}

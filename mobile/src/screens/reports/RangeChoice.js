@@ -1,9 +1,11 @@
 import { dayOf } from '@bilty/domain/days.js';
 import { presetRange, RANGE_PRESETS } from '@bilty/domain/ranges.js';
+import { useWindowDimensions } from 'react-native';
 import { Chips, Columns, DateInput, FieldFrame, Stack } from '../../components';
 import { useNow } from '../../services/reads';
 
 const CUSTOM = 'custom';
+const ROOM_FOR_ALL = 1000;
 const USUAL = ['this_month', 'last_month'];
 
 const RANGES = [
@@ -24,11 +26,14 @@ const DAYS = [
 export function RangeChoice({ definition: { range: usual, asOfDay }, scope, errors, onChange }) {
   const today = dayOf(useNow());
   const chosen = scope.from || scope.to ? CUSTOM : (scope.range ?? usual);
+  const { width, fontScale } = useWindowDimensions();
+  // On a phone, a range chosen under More takes the place of a usual one, so that the chips keep to a line.
+  const usualShown = USUAL.length - (USUAL.includes(chosen) ? 0 : 1);
 
   function choose(range) {
     if (range === chosen) return;
     const days = range === CUSTOM && presetRange(chosen in RANGE_PRESETS ? chosen : usual, today);
-    onChange({ range: days ? undefined : range, from: days.from, to: days.to, group: undefined });
+    onChange({ range: days ? undefined : range, from: days.from, to: days.to });
   }
 
   const dayInput = (name, label) => (
@@ -37,7 +42,7 @@ export function RangeChoice({ definition: { range: usual, asOfDay }, scope, erro
         label={label}
         value={scope[name]}
         invalid={Boolean(errors?.[name])}
-        onChange={(day) => onChange({ [name]: day, group: undefined, ...(asOfDay && { from: day }) })}
+        onChange={(day) => onChange({ [name]: day, ...(asOfDay && { from: day }) })}
       />
     </FieldFrame>
   );
@@ -47,8 +52,7 @@ export function RangeChoice({ definition: { range: usual, asOfDay }, scope, erro
       <Chips
         label="Range"
         options={asOfDay ? DAYS : RANGES}
-        scroll
-        limit={asOfDay ? DAYS.length : USUAL.length}
+        limit={asOfDay || width / fontScale >= ROOM_FOR_ALL ? undefined : usualShown}
         value={chosen}
         onChange={choose}
       />

@@ -4,6 +4,7 @@ import { sourceSpends } from '@bilty/domain/schemas/account.js';
 import { useState } from 'react';
 import {
   Button,
+  confirm,
   Failed,
   Loading,
   MoneyField,
@@ -43,8 +44,22 @@ function SpendForm({ month, stored, ...sheet }) {
     toast.success('Spend saved');
     sheet.onClose();
   });
+  async function close() {
+    const question = {
+      title: 'Discard what you typed?',
+      action: 'Discard',
+      cancel: 'Keep editing',
+      danger: true,
+    };
+    if (!form.changes().spends || (await confirm(question))) sheet.onClose();
+  }
   return (
-    <Sheet {...sheet} form={form} footer={<Button title="Save spend" busy={form.busy} onPress={save} />}>
+    <Sheet
+      {...sheet}
+      onClose={close}
+      form={form}
+      footer={<Button title="Save spend" busy={form.busy} onPress={save} />}
+    >
       {before.map(({ source }, index) => (
         <MoneyField key={source} name={`spends.${index}.amount`} label={source} blank={0} />
       ))}

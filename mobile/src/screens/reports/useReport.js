@@ -3,26 +3,36 @@ import { useState } from 'react';
 import { useAnswer } from '../../services/reads';
 import { PAGE_ROWS } from './ReportTable';
 
-/** A report's answer for `scope`, with the order and page of its main table, which a new scope resets. */
+/**
+ * A report's answer for `scope`. Its `view` changes the grouping, and the order and page of the main table,
+ * all of which a new scope resets.
+ */
 export function useReport(type, scope) {
   const scopeKey = JSON.stringify(scope);
   const [turned, setTurned] = useState(null);
-  const { order, offset, shown } = turned?.scopeKey === scopeKey ? turned : {};
+  const { choices, offset, shown } = turned?.scopeKey === scopeKey ? turned : {};
   const problem = scope.from && scope.to ? rangeProblem(scope) : null;
-  const query = { ...scope, ...order };
+  const query = { ...scope, ...choices };
   const answer = useAnswer(`/reports/${type}`, { ...query, offset, limit: PAGE_ROWS }, { enabled: !problem });
   // The last page stays until the next one comes, or the screen would jump to its top.
-  const report = problem ? undefined : (answer.data ?? (answer.status === 'loading' ? shown : undefined));
-  const turn = (view) => setTurned({ scopeKey, shown: report, order, ...view });
+  const awaited = Boolean(shown) && !answer.data && (!answer.error || Boolean(answer.error.temporary));
+  const report = problem ? undefined : awaited ? shown : answer.data;
+  const turn = (changes, first) =>
+    setTurned({ scopeKey, shown: report, choices: { ...choices, ...changes }, offset: first });
 
   return {
     result: { ...answer, data: report },
     errors: problem ?? answer.error?.fields,
     query,
-    showPage: (first) => turn({ offset: first }),
-    sortBy(key) {
-      const reversed = report.sort?.direction === 'asc' ? 'desc' : 'asc';
-      turn({ order: { sort: key, direction: report.sort?.key === key ? reversed : undefined } });
+    view: {
+      loading: awaited && !answer.error,
+      failure: awaited ? answer.error?.message : undefined,
+      showPage: (first) => turn({}, first),
+      regroup: (group) => turn({ group }, offset),
+      sortBy(key) {
+        const reversed = report.sort?.direction === 'asc' ? 'desc' : 'asc';
+        turn({ sort: key, direction: report.sort?.key === key ? reversed : undefined });
+      },
     },
   };
 }

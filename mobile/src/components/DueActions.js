@@ -1,11 +1,12 @@
 import { formatDay } from '@bilty/domain/days.js';
 import { formatMoneyBrief } from '@bilty/domain/money.js';
-import { Button, Inline, Text, toast } from '../../components';
-import { useSession } from '../../context/SessionContext';
-import { callNumber } from '../../device/reach';
-import { shareText } from '../../device/share';
-import { useAction } from '../../hooks';
-import styles from '../../styles/ReportTableStyles';
+import { useSession } from '../context/SessionContext';
+import { callNumber } from '../device/reach';
+import { shareText } from '../device/share';
+import { useAction } from '../hooks/useAction';
+import { IconButton } from './Button';
+import { Inline } from './Layout';
+import { toast } from './Toast';
 
 const reminderOf = ({ number, total, dueDate }, { name, upiId }) =>
   [
@@ -16,7 +17,7 @@ const reminderOf = ({ number, total, dueDate }, { name, upiId }) =>
     .filter(Boolean)
     .join(' ');
 
-/** Call and Remind, for a row of today's outstanding invoices. */
+/** Call and Remind for an unpaid invoice. `due` is `{number, dueDate, phone}` and its balance as `total`. */
 export function DueActions({ due }) {
   const { business } = useSession();
   const [call] = useAction(() => callNumber(due.phone));
@@ -25,21 +26,13 @@ export function DueActions({ due }) {
     if (copied) toast.success('Reminder copied. Paste it into a message.');
   });
   return (
-    <Inline wrap gap="md" style={styles.reach}>
-      <Text variant="small">{due.number}</Text>
+    <Inline gap="xs">
       {due.phone ? (
-        <Button
-          variant="link"
-          icon="call-outline"
-          title="Call"
-          label={`Call about ${due.number}`}
-          onPress={call}
-        />
+        <IconButton icon="call-outline" tone="blue" label={`Call about ${due.number}`} onPress={call} />
       ) : null}
-      <Button
-        variant="link"
-        icon="share-social-outline"
-        title="Remind"
+      <IconButton
+        icon="paper-plane-outline"
+        tone="green"
         label={`Remind about ${due.number}`}
         onPress={remind}
       />
