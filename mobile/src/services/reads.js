@@ -125,12 +125,12 @@ export function useList(resource, query, { enabled = true } = {}) {
 }
 
 /** To do, in the shape of `useList`, for enquiry filters and `reason`. Each item has its `reason`. */
-export function useTodo(query) {
+export function useTodo(query, { enabled = true } = {}) {
   const params = useParams(query);
   const enquiries = useHeld('enquiries');
   const now = useNow();
   const synced = useShown(hasSet);
-  const asksServer = !useShown(hasWholeSet);
+  const asksServer = !useShown(hasWholeSet) && enabled;
   const offline = !useShownSignal(session.client.online);
   const { pages, error, refetch, ...paging } = useServerPages(
     'enquiries',
@@ -140,6 +140,7 @@ export function useTodo(query) {
   );
 
   const items = useMemo(() => {
+    if (!enabled) return NONE;
     const held = todoOf(enquiries, params, now);
     if (!pages?.at(-1).nextCursor || offline) return held;
     // The server's rows are in the store by now; what lies past its last page waits for the next.
@@ -148,7 +149,7 @@ export function useTodo(query) {
     const edge = urgencyOf(last, rules);
     const isPast = ({ rank, since }) => rank > edge.rank || (rank === edge.rank && since > edge.since);
     return edge ? held.filter((item) => !isPast(urgencyOf(item, rules))) : held;
-  }, [enquiries, params, now, pages, offline]);
+  }, [enabled, enquiries, params, now, pages, offline]);
 
   const total = paging.hasMore ? Math.max(pages[0].total, items.length) : items.length;
   const ready = synced || pages || items.length > 0;

@@ -43,7 +43,7 @@ export function useEnquiryView(params) {
 
   const tab = q ? searched : browsed;
   const query = { ...filters, q };
-  const todo = useTodo({ ...query, reason });
+  const todo = useTodo({ ...query, reason }, { enabled: tab === TO_DO });
   const others = useList(
     'enquiries',
     { ...query, status: tab === ALL ? null : tab },
