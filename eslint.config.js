@@ -10,6 +10,17 @@ const layer = (files, banned, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group: banned, message }] }] },
 });
 
+/** Node and Chromium have these, so only a phone would show that Hermes does not. */
+const NOT_IN_HERMES = ['toSorted', 'groupBy', 'fromAsync'].map((property) => ({
+  property,
+  message: 'Hermes lacks it.',
+}));
+
+const ITERATOR_HELPER = {
+  selector: `MemberExpression[property.name=/^(map|filter|flatMap|find|some|every|forEach|reduce|take|drop|toArray)$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']`,
+  message: 'Hermes has no iterator helpers. Spread it into an array first.',
+};
+
 export default [
   { ignores: ['build/', 'data/', 'data-demo/', 'test-results/', '**/.expo/'] },
   ...expo,
@@ -40,6 +51,14 @@ export default [
   },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: ['mobile/**/*.test.js', 'mobile/testing/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['domain/**', 'mobile/src/**'],
+    ignores: [...TESTS, '**/*.web.js'],
+    rules: {
+      'no-restricted-properties': ['error', ...NOT_IN_HERMES],
+      'no-restricted-syntax': ['error', ITERATOR_HELPER],
+    },
+  },
   layer(['domain/**'], ['node:*', 'react*', 'expo*', '**/backend/**', '**/mobile/**'], 'Rules are pure.'),
   layer(['backend/core/**'], ['**/api/**', '**/services/**', '**/reports/**'], 'core/ imports only domain/.'),
   layer(
