@@ -128,7 +128,7 @@ function Grid({ table, room, aside, onOpen, onSort }) {
           <Text variant="caption" style={styles.shrinking}>
             {dotted(
               countOf(rowCount, 'row'),
-              unseenSort && `${unseenSort.label} ${DIRECTIONS[sort.direction].arrow}`,
+              unseenSort && `${unseenSort.label}\u00a0${DIRECTIONS[sort.direction].arrow}`,
             )}
           </Text>
           <Button
