@@ -27,17 +27,20 @@ const folded = (value) => (typeof value === 'string' ? value.toLowerCase() : val
 /** The first `count` rows in order, found without sorting the rest. */
 function firstInOrder(rows, { key, direction }, count) {
   const sign = direction === 'asc' ? 1 : -1;
-  function compare({ value: a, row: first }, { value: b, row: second }) {
-    if (a === b) return first === second ? 0 : first.id < second.id ? -1 : 1;
+  const values = rows.map((row) => folded(row[key]));
+  function compare(first, second) {
+    const a = values[first];
+    const b = values[second];
+    if (a === b) return first === second ? 0 : rows[first].id < rows[second].id ? -1 : 1;
     if (a === null || b === null) return a === null ? 1 : -1;
     return a < b ? -sign : sign;
   }
-  const entries = rows.map((row) => ({ value: folded(row[key]), row }));
-  if (count < entries.length) quickselect(entries, count, 0, entries.length - 1, compare);
-  return entries
+  const places = rows.map((_, place) => place);
+  if (count < rows.length) quickselect(places, count, 0, rows.length - 1, compare);
+  return places
     .slice(0, count)
     .sort(compare)
-    .map(({ row }) => row);
+    .map((place) => rows[place]);
 }
 
 export async function filledInChunks(ctx, fill, picked) {
