@@ -3,9 +3,8 @@ import { periodsOf, rangeAround, shift } from '@bilty/domain/ranges.js';
 import { sourceSpends } from '@bilty/domain/schemas/account.js';
 import { useState } from 'react';
 import {
-  Button,
-  confirm,
   Failed,
+  FormSheet,
   Loading,
   MoneyField,
   OnlineButton,
@@ -14,7 +13,6 @@ import {
   toast,
 } from '../../components';
 import { useSession } from '../../context/SessionContext';
-import { useSchemaForm } from '../../hooks';
 import { send } from '../../services/online';
 import { useAnswer, useNow } from '../../services/reads';
 
@@ -37,33 +35,24 @@ function SpendForm({ month, stored, ...sheet }) {
       amount: stored.find((spend) => spend.source === source)?.amount ?? 0,
     })),
   );
-  const form = useSchemaForm({ schema: sourceSpends, defaults: { spends: before } });
-  const save = form.submit(async ({ spends }) => {
+  async function save({ spends }) {
     for (const spend of spends.filter(({ amount }, index) => amount !== before[index].amount))
       await send('PUT', PATH, spend);
     toast.success('Spend saved');
-    sheet.onClose();
-  });
-  async function close() {
-    const question = {
-      title: 'Discard what you typed?',
-      action: 'Discard',
-      cancel: 'Keep editing',
-      danger: true,
-    };
-    if (!form.changes().spends || (await confirm(question))) sheet.onClose();
   }
   return (
-    <Sheet
+    <FormSheet
       {...sheet}
-      onClose={close}
-      form={form}
-      footer={<Button title="Save spend" busy={form.busy} onPress={save} />}
+      online
+      schema={sourceSpends}
+      defaults={{ spends: before }}
+      action="Save spend"
+      onSave={save}
     >
       {before.map(({ source }, index) => (
         <MoneyField key={source} name={`spends.${index}.amount`} label={source} blank={0} />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }
 
