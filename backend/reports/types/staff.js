@@ -51,7 +51,9 @@ export async function compute(ctx, scope) {
       conversionFigure(enquiries),
       figureOf(enquiries, 'booked'),
     ],
-    chart: rankingChart('Conversion by person', enquiries, ranked(people, 'won'), ['conversionPct']),
+    chart: rankingChart('Conversion by person', enquiries, ranked(people, 'conversionPct'), [
+      'conversionPct',
+    ]),
     table: sliceTable(both, people, {
       title: 'People',
       heading: 'Name',
