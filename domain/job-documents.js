@@ -1,4 +1,5 @@
 import { groupDigits, sum } from './money.js';
+import { quotationTotals } from './totals.js';
 
 /** How much a packing slip lists. Several lines may share a box. */
 export const packedCounts = (items) => ({
@@ -53,8 +54,17 @@ export const damageChecklist = (damages) => [
   ...damages.filter((damage) => !PANELS.includes(damage.panel)),
 ];
 
+/**
+ * Freight is before GST, which a quoted job's agreed amount is not. Such a job is paid against its invoice,
+ * so "to pay" would have the driver collect it a second time.
+ */
+const freightOf = (job, quotation) =>
+  job.quotationId
+    ? { freight: quotation ? quotationTotals(quotation).taxable : null, payBasis: 'billed' }
+    : { freight: job.agreedAmount, payBasis: 'to_pay' };
+
 /** What a new bilty takes from its job. A GSTIN holds for one state, so only the consignor gets it. */
-export function biltyFromJob(job, { gstin, goodsType }) {
+export function biltyFromJob(job, { gstin, goodsType, quotation }) {
   const party = (...lines) => [job.customerName, ...lines].filter(Boolean).join('\n');
   return {
     consignor: party(job.pickupAddress, gstin && `GSTIN ${gstin}`),
@@ -62,7 +72,6 @@ export function biltyFromJob(job, { gstin, goodsType }) {
     fromCity: job.fromCity,
     toCity: job.toCity,
     goods: goodsType,
-    freight: job.agreedAmount,
-    payBasis: 'to_pay',
+    ...freightOf(job, quotation),
   };
 }

@@ -45,3 +45,15 @@ test("a new bilty names the customer at both ends, with each end's address", () 
   assert.equal(bilty.consignor, 'Rao Traders\nGala 4, Bhiwandi\nGSTIN 27AAPFU0939F1ZV');
   assert.equal(bilty.consignee, 'Rao Traders');
 });
+
+test("a new bilty's freight is before GST, and a quoted job's is billed", () => {
+  const charged = (job, quotation) => {
+    const { freight, payBasis } = biltyFromJob(job, { quotation });
+    return [freight, payBasis];
+  };
+  const quoted = { quotationId: 'accepted', agreedAmount: 236_000 };
+  const quotation = { items: [{ qty: 1, rate: 250_000 }], discount: 50_000, taxPct: 18 };
+  assert.deepEqual(charged(quoted, quotation), [200_000, 'billed']);
+  assert.deepEqual(charged(quoted), [null, 'billed']);
+  assert.deepEqual(charged({ agreedAmount: 150_000 }), [150_000, 'to_pay']);
+});

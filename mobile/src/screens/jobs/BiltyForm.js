@@ -22,13 +22,13 @@ import { usePaperForm } from '../../hooks/usePaperForm';
 import { IssuedBilty } from './IssuedBilty';
 import { JobPaper } from './JobPaper';
 
-function DraftBilty({ job, record, customer, enquiry }) {
+function DraftBilty({ job, record, customer, enquiry, quotation }) {
   const paper = usePaperForm({
     resource: 'bilties',
     schema: schemas.patch,
     parent: { jobId: job.id },
     record,
-    blank: biltyFromJob(job, { gstin: customer?.gstin, goodsType: enquiry?.goodsType }),
+    blank: biltyFromJob(job, { gstin: customer?.gstin, goodsType: enquiry?.goodsType, quotation }),
   });
 
   const [share, sharing] = useAction(
@@ -49,7 +49,7 @@ function DraftBilty({ job, record, customer, enquiry }) {
         <DraftFooter paper={paper} title="Share" icon="share-social-outline" busy={sharing} onPress={share} />
       }
     >
-      <Notice tone="blue">Sharing numbers the bilty and locks it.</Notice>
+      <Notice tone="blue">Once shared, it has a number and cannot be changed.</Notice>
       <Card title="Vehicle">
         <TextField name="vehicleNo" label="Vehicle number" autoCapitalize="characters" autoCorrect={false} />
         <TextField name="driverName" label="Driver's name" autoCapitalize="words" />
@@ -78,7 +78,7 @@ function DraftBilty({ job, record, customer, enquiry }) {
         <TextField name="ewayBillNo" label="E-way bill number (optional)" inputMode="numeric" />
       </Card>
       <Card title="Charges">
-        <MoneyField name="freight" label="Freight" />
+        <MoneyField name="freight" label="Freight" hint="Before GST" />
         <ChipsField
           name="payBasis"
           label="Who pays"

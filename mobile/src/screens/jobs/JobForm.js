@@ -54,7 +54,7 @@ function Fields({ navigation, job, customerId }) {
       {job?.quotationId ? null : (
         <Card>
           {job ? null : <CustomerField />}
-          <MoneyField name="agreedAmount" label="Agreed amount (optional)" />
+          <MoneyField name="agreedAmount" label="Agreed amount (optional)" hint="Before GST" />
         </Card>
       )}
       <EndCard

@@ -3,7 +3,8 @@ import { useRecord } from '../../services/reads';
 
 /**
  * Loads a job's bilty, packing slip or car report for a route with `id`, or what a new one starts from
- * for a route with `jobId`. Calls `children` with `{record, job, customer, enquiry}`; only `job` is sure.
+ * for a route with `jobId`. Calls `children` with `{record, job, customer, enquiry, quotation}`;
+ * only `job` is sure.
  */
 export function JobPaper({ resource, title, route, children }) {
   const { id, jobId } = route.params;
@@ -11,10 +12,11 @@ export function JobPaper({ resource, title, route, children }) {
   const job = useRecord('jobs', jobId ?? paper.record?.jobId);
   const customer = useRecord('customers', !id && job.record?.customerId);
   const enquiry = useRecord('enquiries', !id && job.record?.enquiryId);
+  const quotation = useRecord('quotations', !id && job.record?.quotationId);
   const awaited = id && !paper.record ? paper : job;
 
   // A form reads its defaults once, so what fills it in must have arrived or failed first.
-  if (customer.status === 'loading' || enquiry.status === 'loading') {
+  if ([customer, enquiry, quotation].some((read) => read.status === 'loading')) {
     return (
       <Screen title={title}>
         <Loading />
@@ -29,6 +31,7 @@ export function JobPaper({ resource, title, route, children }) {
           job: job.record,
           customer: customer.record,
           enquiry: enquiry.record,
+          quotation: quotation.record,
         })
       }
     </Loaded>
