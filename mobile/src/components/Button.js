@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { colors, tones } from '../constants/theme';
+import { BAR_TEXT, colors, tones } from '../constants/theme';
 import { useSync } from '../context/SyncContext';
 import styles from '../styles/ButtonStyles';
 import { Icon, IconTile } from './Icon';
@@ -25,7 +25,8 @@ export function Button({
   onPress,
   style,
 }) {
-  const color = INKS[variant];
+  // The spinner lies over the words, so that a busy button keeps its size.
+  const color = busy ? 'transparent' : INKS[variant];
   return (
     <View style={style}>
       <Touch
@@ -35,14 +36,18 @@ export function Button({
         onPress={() => onPress()}
         style={[styles.button, small && styles.small, styles[variant]]}
       >
-        {busy ? <ActivityIndicator color={color} aria-hidden /> : null}
-        {icon && !busy ? <Icon name={icon} color={color} /> : null}
-        <Text variant={small || variant === 'link' ? 'strong' : 'heading'} style={[styles.title, { color }]}>
+        {icon ? <Icon name={icon} color={color} /> : null}
+        <Text
+          {...BAR_TEXT}
+          variant={small || variant === 'link' ? 'strong' : 'heading'}
+          style={[styles.title, { color }]}
+        >
           {title}
         </Text>
+        {busy ? <ActivityIndicator color={INKS[variant]} aria-hidden style={styles.spinner} /> : null}
       </Touch>
       {disabled && why ? (
-        <Text variant="small" center style={styles.why}>
+        <Text {...BAR_TEXT} variant="small" center style={styles.why}>
           {why}
         </Text>
       ) : null}
@@ -64,7 +69,11 @@ export function IconButton({ icon, label, tone, caption, color, disabled, onPres
       ) : (
         <Icon name={icon} size={22} color={color ?? tones.slate.ink} />
       )}
-      {caption ? <Text variant="small">{caption}</Text> : null}
+      {caption ? (
+        <Text {...BAR_TEXT} variant="small">
+          {caption}
+        </Text>
+      ) : null}
     </Touch>
   );
 }

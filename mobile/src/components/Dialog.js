@@ -1,6 +1,7 @@
 import { withReason } from '@bilty/domain/schemas/billing.js';
-import { useState, useSyncExternalStore } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { ScrollView, View } from 'react-native';
+import { navigationRef } from '../navigation/navigationRef';
 import styles from '../styles/DialogStyles';
 import { Button } from './Button';
 import { FieldFrame } from './fields/FieldFrame';
@@ -34,9 +35,20 @@ export const askReason = (question) => ask({ cancel: 'Cancel', label: 'Reason', 
 
 export const tell = (notice) => ask(notice);
 
+/** A browser's Back button works under a dialog, and a question must not outlast the screen that asked it. */
+function useLeaving(onLeave) {
+  const left = useEffectEvent(onLeave);
+  useEffect(() => {
+    const screen = () => navigationRef.current?.getCurrentRoute()?.key;
+    const asking = screen();
+    return navigationRef.addListener('state', () => screen() !== asking && left());
+  }, []);
+}
+
 function Dialog({ title, message, label, action = 'OK', cancel, danger, onAnswer }) {
   const [reason, setReason] = useState('');
   const [error, setError] = useState(null);
+  useLeaving(() => cancel && onAnswer(null));
 
   function agree() {
     if (!label) return onAnswer(true);

@@ -8,6 +8,9 @@ export const RevealContext = createContext(null);
 /** For each field on show, by name, the function that takes the user to it. */
 export const FocusersContext = createContext(null);
 
+/** Saves the form of a FormSheet, for the field that `submits` it on Enter. */
+export const SubmitContext = createContext(null);
+
 export function Form({ form, children }) {
   if (!form) return children;
   return (

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, spacing } from '../constants/theme';
+import { BAR_TEXT, colors, sizes, spacing } from '../constants/theme';
 import styles from '../styles/HeaderStyles';
 import { Icon } from './Icon';
 import { MenuSheet } from './Sheet';
@@ -53,8 +53,13 @@ export function Header({
         <View style={styles.bar}>
           {back ? <HeaderButton icon="arrow-back" label="Back" onPress={back} /> : null}
           <View style={styles.titles}>
-            {overline ? <Text style={styles.note}>{overline}</Text> : null}
+            {overline ? (
+              <Text {...BAR_TEXT} style={styles.note}>
+                {overline}
+              </Text>
+            ) : null}
             <Text
+              {...BAR_TEXT}
               variant="title"
               role="heading"
               aria-level={1}
@@ -63,8 +68,16 @@ export function Header({
             >
               {title}
             </Text>
-            {subtitle ? <Text style={[styles.note, align]}>{subtitle}</Text> : null}
-            {pill ? <Text style={styles.pill}>{pill}</Text> : null}
+            {subtitle ? (
+              <Text {...BAR_TEXT} numberOfLines={2} style={[styles.note, align]}>
+                {subtitle}
+              </Text>
+            ) : null}
+            {pill ? (
+              <Text {...BAR_TEXT} style={styles.pill}>
+                {pill}
+              </Text>
+            ) : null}
           </View>
           {buttons.map((button) => (
             <HeaderButton key={button.label} {...button} />

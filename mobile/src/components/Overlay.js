@@ -1,14 +1,25 @@
-import { Modal, Platform, Pressable, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { FullWindowOverlay } from 'react-native-screens';
 import styles from '../styles/OverlayStyles';
 
 /** Dims the app under a sheet or a dialog, and keeps that above the keyboard. */
 export function Overlay({ label, onClose, style, children }) {
+  function closeOnTap(event) {
+    // Or a touch browser would go on to click whatever lay underneath.
+    event.preventDefault();
+    onClose();
+  }
   const content = (
     <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
       <View style={[styles.stage, style]} accessibilityViewIsModal onAccessibilityEscape={onClose}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        {/* Not a Pressable: a browser would give that the focus, and Enter would then close the overlay. */}
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={closeOnTap}
+          style={styles.outside}
+        />
         {children}
       </View>
     </KeyboardAvoidingView>

@@ -11,6 +11,7 @@ import { Card } from './Card';
 import { Pill } from './Pill';
 import { Row } from './Row';
 import { Text } from './Text';
+import { useFit } from './useFit';
 import { counted, customerLabel, customerName, dotted, routeLabel } from './words';
 
 const money = (paise) => (Number.isInteger(paise) ? formatMoneyBrief(paise) : null);
@@ -130,10 +131,14 @@ const KINDS = {
 export const openRecord = (navigation, resource, record) =>
   navigation.navigate(KINDS[resource].route, { id: record.id });
 
-/** A list card led by the customer, or with `linked` a bare row led by the document, for a `<Card rows>`. */
-export const RecordRow = memo(function RecordRow({ resource, record, linked, onPress }) {
+/**
+ * A list card led by the customer, or with `linked` a bare row led by the document, for a `<Card rows>`.
+ * `plain` leaves out its tile.
+ */
+export const RecordRow = memo(function RecordRow({ resource, record, linked, plain, onPress }) {
   const navigation = useNavigation();
   const now = useNow();
+  const { cramped } = useFit();
   const { icon, tone, describe } = KINDS[resource];
   const day = (value) => value && formatDay(value, dayOf(now));
   const { name, detail, amount, badge, due } = describe(record, { day, now });
@@ -141,14 +146,14 @@ export const RecordRow = memo(function RecordRow({ resource, record, linked, onP
 
   const row = (
     <Row
-      icon={ledByCustomer ? undefined : icon}
+      icon={ledByCustomer || plain ? undefined : icon}
       tone={tone}
       title={ledByCustomer ? customerLabel(record) : name}
       subtitle={dotted(ledByCustomer && name, detail, record.pending && 'Not sent yet')}
       onPress={onPress ?? (() => openRecord(navigation, resource, record))}
       trailing={
         badge || amount ? (
-          <View style={styles.trailing}>
+          <View style={cramped ? styles.under : styles.trailing}>
             {badge ? <Pill label={badge.label} tone={badge.tone} /> : null}
             {amount ? <Text variant="strong">{amount}</Text> : null}
           </View>

@@ -3,8 +3,12 @@ import styles from '../styles/RowStyles';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
+import { useFit } from './useFit';
 
-/** `trailing` is part of what is pressed; `actions` are buttons of their own beside it. */
+/**
+ * `trailing` is part of what is pressed; `actions` are buttons of their own beside it. With large text the
+ * tile goes, and both drop under the words unless they are narrow.
+ */
 export function Row({
   icon,
   tone,
@@ -18,11 +22,15 @@ export function Row({
   children,
 }) {
   const Main = onPress ? Touch : View;
+  const { cramped } = useFit();
   return (
-    <View style={styles.row}>
-      <Main style={styles.main} {...(onPress && { onPress, label })}>
-        {icon ? <IconTile icon={icon} tone={tone} /> : null}
-        <View style={styles.words}>
+    <View style={[styles.row, cramped && [styles.wrapping, actions && styles.clear]]}>
+      <Main
+        style={[styles.main, cramped && [styles.wrapping, styles.most]]}
+        {...(onPress && { onPress, label })}
+      >
+        {icon && !cramped ? <IconTile icon={icon} tone={tone} /> : null}
+        <View style={[styles.words, cramped && styles.most]}>
           <Text variant="strong">{title}</Text>
           {subtitle ? (
             <Text variant="caption" tone={subtitleTone}>

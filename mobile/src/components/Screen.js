@@ -3,7 +3,7 @@ import { createContext, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '../constants/theme';
+import { BAR_TEXT, colors, spacing } from '../constants/theme';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import styles from '../styles/ScreenStyles';
 import { Form, FormFailure, RestoredNotice, RevealContext } from './Form';
@@ -49,7 +49,7 @@ function FloatingButton({ title, label = `Add ${title.toLowerCase()}`, icon = 'a
   return (
     <Touch label={label} onPress={() => onPress()} style={styles.fab}>
       <Icon name={icon} size={22} color={colors.onPrimary} />
-      <Text variant="heading" style={styles.fabTitle}>
+      <Text {...BAR_TEXT} variant="heading" style={styles.fabTitle}>
         {title}
       </Text>
     </Touch>

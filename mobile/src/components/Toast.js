@@ -1,18 +1,20 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { spacing, tones } from '../constants/theme';
+import { BAR_TEXT, spacing, tones } from '../constants/theme';
 import styles from '../styles/ToastStyles';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+const SHORT_MESSAGE = 48;
+
 function Message({ text1, isVisible, props: { icon, tone, action } }) {
   if (!isVisible) return null;
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, text1.length > SHORT_MESSAGE && styles.long]}>
       <Icon name={icon} size={22} color={tones[tone].ink} />
-      <Text variant="strong" style={styles.message}>
+      <Text {...BAR_TEXT} variant="strong" style={styles.message}>
         {text1}
       </Text>
       {action ? (

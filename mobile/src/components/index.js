@@ -1,30 +1,22 @@
 export { Button, IconButton, OnlineButton } from './Button';
 export { Card, Figure, Section } from './Card';
-export { Chip, Chips } from './Chips';
+export { Chip, ChipRows, Chips, ChipStrip } from './Chips';
 export { LostSheet } from './contact/LostSheet';
 export { TimeSheet } from './contact/TimeSheet';
 export { useOpenItems } from './contact/useOpenItems';
 export { askNextStep, ContactButtons, ContactHost, startCall, startMessage } from './ContactFlow';
 export { askReason, confirm, DialogHost, tell } from './Dialog';
-export {
-  ChipsField,
-  MemberField,
-  PickButton,
-  SheetField,
-  StateField,
-  SwitchField,
-  Toggle,
-} from './fields/ChoiceFields';
+export { ChipsField, MemberField, SheetField, StateField, SwitchField, Toggle } from './fields/ChoiceFields';
 export { CityField } from './fields/CityField';
 export { CustomerField, SamePhoneNotice } from './fields/CustomerField';
 export { DateField, DateInput, DateTimeField } from './fields/DateFields';
 export { FieldFrame } from './fields/FieldFrame';
-export { Input } from './fields/Input';
 export { MoneyField, NumberField } from './fields/NumberFields';
 export { PlaceFields, YES_NO } from './fields/PlaceFields';
 export { SelectField } from './fields/SelectField';
 export { EmailField, GstinField, PhoneField, TextField } from './fields/TextFields';
 export { Form, FormFailure } from './Form';
+export { FormSheet } from './FormSheet';
 export { Icon, IconTile } from './Icon';
 export { Columns, Divider, Inline, Stack } from './Layout';
 export { List } from './List';

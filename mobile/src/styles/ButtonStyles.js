@@ -18,6 +18,7 @@ export default StyleSheet.create({
   danger: { borderWidth: 1, borderColor: colors.danger, backgroundColor: colors.surface },
   link: { minHeight: sizes.touch, minWidth: sizes.touch, paddingHorizontal: spacing.xs, gap: spacing.xs },
   title: { flexShrink: 1, textAlign: 'center' },
+  spinner: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   why: { marginTop: spacing.xs },
   iconButton: {
     alignItems: 'center',

@@ -28,6 +28,7 @@ function Suggestions({ name, onChoose }) {
   return (
     <ScrollView
       horizontal
+      tabIndex={-1}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
       contentContainerStyle={styles.suggestions}

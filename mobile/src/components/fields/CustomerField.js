@@ -3,10 +3,10 @@ import { customer } from '@bilty/domain/schemas/customers.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useField } from '../../hooks/useField';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { createRecord, newId } from '../../services/changes';
 import { useList, useRecord } from '../../services/reads';
 import { Button } from '../Button';
+import { FormSheet } from '../FormSheet';
 import { Notice } from '../Notice';
 import { OptionList } from '../OptionSheet';
 import { SearchBox } from '../SearchBox';
@@ -33,25 +33,19 @@ export function SamePhoneNotice({ exceptId, actionTitle, onPress }) {
 
 function NewCustomer({ query, onChoose, onClose }) {
   const [id] = useState(newId);
-  const form = useSchemaForm({
-    schema: customer.create,
-    defaults: { id, phone: '', name: '', [partialPhone(query) === null ? 'name' : 'phone']: query },
-  });
-  const save = form.submit(async (values) => {
-    await createRecord('customers', values);
-    onChoose(id);
-  });
   return (
-    <Sheet
+    <FormSheet
       title="New customer"
-      form={form}
+      schema={customer.create}
+      defaults={{ id, phone: '', name: '', [partialPhone(query) === null ? 'name' : 'phone']: query }}
+      action="Add customer"
+      onSave={(values) => createRecord('customers', values).then(() => onChoose(id))}
       onClose={onClose}
-      footer={<Button title="Add customer" busy={form.busy} onPress={save} />}
     >
       <PhoneField name="phone" autoFocus />
       <SamePhoneNotice actionTitle="Use" onPress={(match) => onChoose(match.id)} />
-      <TextField name="name" label="Name" autoCapitalize="words" />
-    </Sheet>
+      <TextField name="name" label="Name" autoCapitalize="words" submits />
+    </FormSheet>
   );
 }
 

@@ -1,26 +1,15 @@
 import { formatMoneyBrief, parseAmount } from '@bilty/domain/money.js';
 import { useState } from 'react';
 import { useField } from '../../hooks/useField';
-import { FieldFrame } from './FieldFrame';
-import { Input } from './Input';
+import { TypedField } from './TextFields';
 
 /**
  * The form holds a number, `blank` for an empty field, or the typed text when that is no number: the
  * schema then refuses it, and the text stays in the field and in the draft.
  */
-function ParsedField({
-  name,
-  label,
-  hideLabel,
-  hint,
-  warning,
-  blank = null,
-  parse,
-  format,
-  onValue,
-  ...input
-}) {
-  const { value, onChange, error, frameRef, inputRef } = useField(name, onValue);
+function ParsedField({ name, blank = null, parse, format, onValue, ...input }) {
+  const field = useField(name, onValue);
+  const { value, onChange } = field;
   const [typed, setTyped] = useState(null);
   const read = (text) => (text.trim() ? (parse(text) ?? text) : blank);
 
@@ -31,21 +20,17 @@ function ParsedField({
   }
 
   return (
-    <FieldFrame ref={frameRef} {...{ label, hideLabel, error, warning, hint }}>
-      <Input
-        ref={inputRef}
-        label={label}
-        invalid={Boolean(error)}
-        inputMode="decimal"
-        placeholder={blank === 0 ? '0' : undefined}
-        value={shown()}
-        onChangeText={(text) => {
-          setTyped(text);
-          onChange(read(text));
-        }}
-        {...input}
-      />
-    </FieldFrame>
+    <TypedField
+      field={field}
+      inputMode="decimal"
+      placeholder={blank === 0 ? '0' : undefined}
+      value={shown()}
+      onChangeText={(text) => {
+        setTyped(text);
+        onChange(read(text));
+      }}
+      {...input}
+    />
   );
 }
 

@@ -1,24 +1,32 @@
 import { gstinChecksOut, gstinState, isGstin, tidyGstin } from '@bilty/domain/gstin.js';
+import { useContext } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useField } from '../../hooks/useField';
+import { SubmitContext } from '../Form';
 import { FieldFrame } from './FieldFrame';
 import { Input } from './Input';
 
-export function TextField({ name, label, hideLabel, hint, warning, onValue, children, ...input }) {
-  const { value, onChange, error, frameRef, inputRef } = useField(name, onValue);
+/** The label, input and error of a typed field; `field` is what `useField` gave. */
+export function TypedField({ field, label, hideLabel, hint, warning, submits, children, ...input }) {
+  const { error, frameRef, inputRef } = field;
+  const submit = useContext(SubmitContext);
   return (
     <FieldFrame ref={frameRef} {...{ label, hideLabel, error, warning, hint }}>
       <Input
         ref={inputRef}
         label={label}
         invalid={Boolean(error)}
-        value={value ?? ''}
-        onChangeText={onChange}
+        onSubmitEditing={submits && submit}
         {...input}
       />
       {children}
     </FieldFrame>
   );
+}
+
+export function TextField({ name, onValue, ...props }) {
+  const field = useField(name, onValue);
+  return <TypedField field={field} value={field.value ?? ''} onChangeText={field.onChange} {...props} />;
 }
 
 export function PhoneField(props) {

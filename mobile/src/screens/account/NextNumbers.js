@@ -2,9 +2,8 @@ import { dayOf, yearOf } from '@bilty/domain/days.js';
 import { documentNumber, SERIES_LABELS } from '@bilty/domain/numbering.js';
 import { businessPatch } from '@bilty/domain/schemas/account.js';
 import { useState } from 'react';
-import { Button, Card, Facts, Notice, NumberField, OnlineButton, Sheet, Text, toast } from '../../components';
+import { Button, Card, Facts, FormSheet, Notice, NumberField, Text, toast } from '../../components';
 import { ENDPOINTS } from '../../constants/endpoints';
-import { useSchemaForm } from '../../hooks';
 import { changedFields } from '../../hooks/changedFields';
 import { send } from '../../services/online';
 import { useNow } from '../../services/reads';
@@ -14,19 +13,20 @@ const schema = businessPatch.pick({ nextNumbers: true });
 
 function NextNumbersSheet({ business, onClose }) {
   const [opened] = useState(business.nextNumbers);
-  const form = useSchemaForm({ schema, defaults: { nextNumbers: opened } });
   // Only the raised ones are sent: colleagues may have used up the others meanwhile.
-  const save = form.submit(async ({ nextNumbers }) => {
+  async function save({ nextNumbers }) {
     await send('PATCH', ENDPOINTS.business, { nextNumbers: changedFields(opened, nextNumbers) });
     toast.success('Next numbers saved');
-    onClose();
-  });
+  }
   return (
-    <Sheet
+    <FormSheet
+      online
       title="Next numbers"
-      form={form}
+      schema={schema}
+      defaults={{ nextNumbers: opened }}
+      action="Confirm numbers"
+      onSave={save}
       onClose={onClose}
-      footer={<OnlineButton title="Confirm numbers" busy={form.busy} onPress={save} />}
     >
       <Text variant="caption">
         Raise a number to carry on from a paper book. It can never be lowered again, and it starts from 1 each
@@ -37,7 +37,7 @@ function NextNumbersSheet({ business, onClose }) {
           <NumberField whole name={`nextNumbers.${series}`} label={`Next ${label.toLowerCase()}`} />
         )}
       </SeriesGrid>
-    </Sheet>
+    </FormSheet>
   );
 }
 

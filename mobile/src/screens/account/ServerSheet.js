@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { Button, Sheet, TextField } from '../../components';
+import { FormSheet, TextField } from '../../components';
 import { useSession } from '../../context/SessionContext';
-import { useSchemaForm } from '../../hooks';
 
 const server = z.object({
   address: z
@@ -12,17 +11,14 @@ const server = z.object({
 
 export function ServerSheet({ onClose }) {
   const { serverUrl, setServerUrl } = useSession();
-  const form = useSchemaForm({ schema: server, defaults: { address: serverUrl } });
-  const save = form.submit(async ({ address }) => {
-    await setServerUrl(address);
-    onClose();
-  });
   return (
-    <Sheet
+    <FormSheet
       title="Your server"
-      form={form}
+      schema={server}
+      defaults={{ address: serverUrl }}
+      action="Save"
+      onSave={({ address }) => setServerUrl(address)}
       onClose={onClose}
-      footer={<Button title="Save" busy={form.busy} onPress={save} />}
     >
       <TextField
         name="address"
@@ -33,8 +29,8 @@ export function ServerSheet({ onClose }) {
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
-        onSubmitEditing={save}
+        submits
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,32 +1,15 @@
 import { inviteCreate, memberPatch } from '@bilty/domain/schemas/account.js';
 import { useState } from 'react';
-import { MemberField, OnlineButton, Sheet, Text, TextField, toast } from '../../components';
+import { FormSheet, MemberField, Text, TextField, toast } from '../../components';
 import { ENDPOINTS } from '../../constants/endpoints';
 import { useSession } from '../../context/SessionContext';
-import { useSchemaForm } from '../../hooks';
 import { newId } from '../../services/changes';
 import { send } from '../../services/online';
 import { useAnswer } from '../../services/reads';
 import { identityEntry } from './identity';
 
-/** A short form that goes straight to the server and closes once it is taken. */
-function ServerFormSheet({ title, schema, defaults, action, variant, onSave, done, onClose, children }) {
-  const form = useSchemaForm({ schema, defaults });
-  const save = form.submit(async (values) => {
-    await onSave(values);
-    toast.success(done);
-    onClose();
-  });
-  return (
-    <Sheet
-      title={title}
-      form={form}
-      onClose={onClose}
-      footer={<OnlineButton title={action} variant={variant} busy={form.busy} onPress={save} />}
-    >
-      {children}
-    </Sheet>
-  );
+function ServerFormSheet({ onSave, done, ...sheet }) {
+  return <FormSheet online {...sheet} onSave={(values) => onSave(values).then(() => toast.success(done))} />;
 }
 
 const patchMember = (member) => (values) => send('PATCH', `/members/${member.id}`, values);
@@ -49,6 +32,7 @@ export function InviteSheet({ onClose }) {
         name="identity"
         {...field}
         hint="No message is sent. They see the invite when they sign in with this."
+        submits
       />
     </ServerFormSheet>
   );
@@ -65,7 +49,7 @@ export function NameSheet({ member, onClose }) {
       done="Name saved"
       onClose={onClose}
     >
-      <TextField name="name" label="Name" autoCapitalize="words" autoFocus />
+      <TextField name="name" label="Name" autoCapitalize="words" autoFocus submits />
     </ServerFormSheet>
   );
 }

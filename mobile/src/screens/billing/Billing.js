@@ -3,18 +3,8 @@ import { formatMoneyBrief } from '@bilty/domain/money.js';
 import { RESOURCES } from '@bilty/domain/resources.js';
 import { BILLED_STATUSES, UNPAID_STATUSES } from '@bilty/domain/statuses.js';
 import { useState } from 'react';
-import {
-  Chips,
-  Columns,
-  counted,
-  Figure,
-  List,
-  Notice,
-  RecordRow,
-  Screen,
-  SearchBox,
-  Stack,
-} from '../../components';
+import { Chips, counted, List, Notice, RecordRow, Screen, SearchBox, Stack } from '../../components';
+import { FigureGrid } from '../../components/FigureGrid';
 import { useSession } from '../../context/SessionContext';
 import { useUnconfirmedReceipt } from '../../services/online';
 import { useList, useNow } from '../../services/reads';
@@ -55,13 +45,13 @@ const ADDITIONS = {
 
 function ListSums({ resource, query }) {
   const { sums } = useList(resource, { ...query, sums: true, limit: 1 });
-  return (
-    <Columns>
-      {Object.entries(SUMS[resource]).map(([field, label]) => (
-        <Figure key={field} label={label} value={sums ? formatMoneyBrief(sums[field]) : '–'} />
-      ))}
-    </Columns>
-  );
+  const figures = Object.entries(SUMS[resource]).map(([key, label]) => ({
+    key,
+    label,
+    kind: 'money',
+    value: sums?.[key] ?? null,
+  }));
+  return <FigureGrid figures={figures} />;
 }
 
 export function Billing({ navigation }) {

@@ -4,11 +4,12 @@ import { LIMITS, lineItems } from '@bilty/domain/schemas/fields.js';
 import { lineAmount } from '@bilty/domain/totals.js';
 import { Fragment, useState } from 'react';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import {
   Button,
   Card,
   Chip,
+  ChipStrip,
   Divider,
   IconButton,
   MoneyField,
@@ -17,7 +18,6 @@ import {
   TextField,
 } from '../../components';
 import styles from '../../styles/ChargeLinesStyles';
-import chipStyles from '../../styles/ChipsStyles';
 
 export const lineWorking = ({ qty, rate }) => `${qty} × ${formatMoneyBrief(rate)}`;
 
@@ -97,18 +97,12 @@ function Additions({ onAdd }) {
       {lines.some((line) => line.desc && isBlankLine(line)) && (
         <Text variant="caption">Lines without a rate are left out.</Text>
       )}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={chipStyles.bleed}
-        contentContainerStyle={[chipStyles.strip, chipStyles.chips]}
-      >
+      <ChipStrip>
         <Chip selected title="+ Add line" label="Add line" onPress={() => onAdd()} />
         {unused.map((desc) => (
           <Chip key={desc} title={`+ ${desc}`} label={`Add ${desc}`} onPress={() => onAdd(desc)} />
         ))}
-      </ScrollView>
+      </ChipStrip>
     </View>
   );
 }

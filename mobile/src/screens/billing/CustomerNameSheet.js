@@ -1,31 +1,24 @@
 import { invoicedName } from '@bilty/domain/schemas/billing.js';
-import { Button, Sheet, TextField } from '../../components';
-import { useSchemaForm } from '../../hooks';
+import { FormSheet, TextField } from '../../components';
 import { updateRecord } from '../../services/changes';
 
 /** Names a customer who was captured by number alone. */
 export function CustomerNameSheet({ customerId, onNamed, onClose }) {
-  const form = useSchemaForm({ schema: invoicedName, defaults: { name: '' } });
-  const save = form.submit(async ({ name }) => {
+  async function save({ name }) {
     await updateRecord('customers', { id: customerId }, { name });
-    onClose();
     onNamed(name);
-  });
+  }
   return (
-    <Sheet
+    <FormSheet
       title="Who is this invoice for?"
       subtitle="An invoice must name the customer."
-      form={form}
+      schema={invoicedName}
+      defaults={{ name: '' }}
+      action="Save and issue"
+      onSave={save}
       onClose={onClose}
-      footer={<Button title="Save and issue" busy={form.busy} onPress={save} />}
     >
-      <TextField
-        name="name"
-        label="Customer's name"
-        autoCapitalize="words"
-        autoFocus
-        onSubmitEditing={save}
-      />
-    </Sheet>
+      <TextField name="name" label="Customer's name" autoCapitalize="words" autoFocus submits />
+    </FormSheet>
   );
 }

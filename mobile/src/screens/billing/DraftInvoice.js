@@ -130,7 +130,7 @@ export function DraftInvoice({ record, job, customer, agreed }) {
         </Columns>
         <TextField name="notes" label="Notes for the customer" multiline />
       </Card>
-      <Notice tone="blue">Issuing numbers the invoice and locks it.</Notice>
+      <Notice tone="blue">Once issued, it has a number and cannot be changed.</Notice>
       {askingName && (
         <CustomerNameSheet customerId={job.customerId} onNamed={issue} onClose={() => setAskingName(false)} />
       )}

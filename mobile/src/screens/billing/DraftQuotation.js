@@ -9,11 +9,11 @@ import {
 import { addDays, dayOf } from '@bilty/domain/days.js';
 import { QUOTATION_VALID_DAYS } from '@bilty/domain/defaults.js';
 import { quotationIssueProblem, quotation as schemas } from '@bilty/domain/schemas/billing.js';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Card, customerLabel, DateField, Notice, Screen, Stack, TextField } from '../../components';
 import { DraftFooter } from '../../components/DraftFooter';
 import { usePriceGuide } from '../../components/PriceGuide';
-import { sizes } from '../../constants/theme';
+import { useFit } from '../../components/useFit';
 import { useSession } from '../../context/SessionContext';
 import { shareDocument } from '../../documents';
 import { useAction } from '../../hooks';
@@ -49,7 +49,7 @@ function useLastLikeIt(enquiry) {
 export function DraftQuotation({ record, original, enquiry }) {
   const { business } = useSession();
   const today = dayOf(useNow());
-  const roomy = useWindowDimensions().width > sizes.readable;
+  const { roomy } = useFit();
   const lastLikeIt = useLastLikeIt(enquiry);
   const paper = usePaperForm({
     resource: 'quotations',
@@ -97,7 +97,7 @@ export function DraftQuotation({ record, original, enquiry }) {
             <TextField name="notes" label="Notes for the customer" multiline />
           </Card>
           <Notice tone="blue">
-            Sharing numbers the quotation and locks it.
+            Once shared, it has a number and cannot be changed.
             {enquiry.quoteValidUntil ? ' It replaces the one sent earlier.' : ''}
           </Notice>
         </Stack>

@@ -47,13 +47,6 @@ export function InvoiceEditor({ route, navigation }) {
     <RecordPicker
       resource="jobs"
       title="New invoice"
-      subtitle="Choose the job"
-      placeholder="Name, phone or city"
-      empty={{
-        icon: 'cube-outline',
-        message: 'An invoice is made for a job. Add the job first.',
-        action: { title: 'Add job', onPress: () => navigation.replace('JobForm') },
-      }}
       onChoose={(job) => navigation.setParams({ jobId: job.id })}
     />
   );

@@ -1,4 +1,3 @@
-import { UNPAID_STATUSES } from '@bilty/domain/statuses.js';
 import { useState } from 'react';
 import { Loaded } from '../../components';
 import { RecordPicker } from '../../components/RecordPicker';
@@ -56,15 +55,7 @@ export function ReceiptForm({ route, navigation }) {
   return (
     <RecordPicker
       resource="invoices"
-      query={{ status: UNPAID_STATUSES.join() }}
       title="Money receipt"
-      subtitle="Choose the invoice"
-      placeholder="Name, phone or number"
-      empty={{
-        icon: 'checkmark-done-outline',
-        message: 'No invoice is waiting for payment.',
-        action: { title: 'Add invoice', onPress: () => navigation.replace('InvoiceEditor') },
-      }}
       onChoose={(chosen) => navigation.setParams({ invoiceId: chosen.id })}
     />
   );

@@ -16,6 +16,7 @@ import {
   SwitchField,
   Text,
 } from '../../components';
+import { BAR_TEXT } from '../../constants/theme';
 import { useSession } from '../../context/SessionContext';
 import { invoiceSums, quotationSums, reverseChargeNote } from '../../documents/sums';
 import { lineWorking } from './ChargeLines';
@@ -62,8 +63,12 @@ export function RunningTotal() {
   const total = formatMoney(quotationTotals(readableCharges(useWatch())).total);
   return (
     <View accessible role="status" aria-label={`Total ${total}`}>
-      <Text variant="caption">Total</Text>
-      <Text variant={total.length > 12 ? 'heading' : 'figure'}>{total}</Text>
+      <Text {...BAR_TEXT} variant="caption">
+        Total
+      </Text>
+      <Text {...BAR_TEXT} variant={total.length > 10 ? 'heading' : 'figure'}>
+        {total}
+      </Text>
     </View>
   );
 }

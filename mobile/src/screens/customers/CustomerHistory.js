@@ -28,16 +28,22 @@ function useDocuments(customerId, since) {
   };
 }
 
-const rowsOf = (resource, records) =>
-  records.map((record) => <RecordRow key={record.id} linked resource={resource} record={record} />);
+const rowsOf = (resource, records, plain) =>
+  records.map((record) => (
+    <RecordRow key={record.id} linked plain={plain} resource={resource} record={record} />
+  ));
 
 function entryFor(job, documents) {
   const linked = Object.entries(documents).flatMap(([resource, { items }]) =>
-    rowsOf(resource, items.filter((one) => one.jobId === job.id || one.id === job.quotationId).reverse()),
+    rowsOf(
+      resource,
+      items.filter((one) => one.jobId === job.id || one.id === job.quotationId).reverse(),
+      true,
+    ),
   );
   return {
     title: `Booked ${formatDay(dayOf(job.createdAt))}`,
-    content: [...rowsOf('jobs', [job]), ...linked],
+    content: [...rowsOf('jobs', [job], true), ...linked],
   };
 }
 

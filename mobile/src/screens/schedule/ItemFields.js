@@ -6,11 +6,11 @@ import { useWatch } from 'react-hook-form';
 import {
   Card,
   Chip,
+  ChipRows,
   ContactButtons,
   customerLabel,
   DateTimeField,
   dotted,
-  Inline,
   MemberField,
   Notice,
   openRecord,
@@ -52,7 +52,7 @@ export function ItemFields({ form, id }) {
           Clashes with the survey for {customerLabel(other)} at {formatTime(other.at)}.
         </Notice>
       ))}
-      <Inline wrap gap="xs">
+      <ChipRows>
         {quickTimes(type, now).map((time) => (
           <Chip
             key={time.label}
@@ -61,7 +61,7 @@ export function ItemFields({ form, id }) {
             onPress={() => form.setValue('at', time.at, { shouldValidate: true })}
           />
         ))}
-      </Inline>
+      </ChipRows>
       <MemberField name="assigneeId" />
       <TextField name="note" label="Note" multiline />
     </Card>

@@ -1,5 +1,5 @@
 import { formatWhen } from '@bilty/domain/days.js';
-import { OPEN_STATUSES, SCHEDULE_TYPES } from '@bilty/domain/statuses.js';
+import { SCHEDULE_TYPES } from '@bilty/domain/statuses.js';
 import { Card, Facts, Loaded, Screen } from '../../components';
 import { RecordPicker } from '../../components/RecordPicker';
 import { useMembers, useNow, useRecord } from '../../services/reads';
@@ -37,14 +37,7 @@ export function ScheduleItem({ navigation, route }) {
     return (
       <RecordPicker
         resource="enquiries"
-        query={{ status: OPEN_STATUSES.join() }}
         title="Add to the schedule"
-        subtitle="Choose the enquiry"
-        placeholder="Name, phone or city"
-        empty={{
-          message: 'There is no open enquiry to plan for.',
-          action: { title: 'Add enquiry', onPress: () => navigation.navigate('EnquiryForm') },
-        }}
         onChoose={(enquiry) => navigation.setParams({ enquiryId: enquiry.id })}
       />
     );
