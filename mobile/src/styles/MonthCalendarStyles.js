@@ -5,6 +5,8 @@ export const calendarTheme = { calendarBackground: colors.surface, weekVerticalM
 
 export default StyleSheet.create({
   card: { paddingHorizontal: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.touch },
+  week: { flexDirection: 'row', justifyContent: 'space-around' },
   weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
   weekday: { flex: 1 },
   day: {

@@ -4,5 +4,5 @@ import { sizes, spacing } from '../constants/theme';
 export default StyleSheet.create({
   line: { paddingVertical: spacing.xs },
   name: { flex: 1, minHeight: sizes.touch, justifyContent: 'center' },
-  count: { minWidth: spacing.xl },
+  count: { minWidth: sizes.touch, minHeight: sizes.touch, justifyContent: 'center' },
 });

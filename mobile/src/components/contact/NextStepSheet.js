@@ -1,6 +1,7 @@
 import { formatWhen } from '@bilty/domain/days.js';
 import { SCHEDULE_TYPES } from '@bilty/domain/statuses.js';
 import { useSession } from '../../context/SessionContext';
+import { navigationRef } from '../../navigation/navigationRef';
 import { createRecord, updateRecord } from '../../services/changes';
 import { useMembers, useNow, useRecord } from '../../services/reads';
 import { Button } from '../Button';
@@ -29,6 +30,11 @@ export function NextStepSheet({ about, type, onClose }) {
     onClose();
   }
 
+  function quote() {
+    onClose();
+    navigationRef.navigate('QuotationEditor', { enquiryId });
+  }
+
   const skip = kept
     ? `Keep the ${SCHEDULE_TYPES[kept.type].toLowerCase()} (${formatWhen(kept.at, now)})`
     : 'Decide later';
@@ -39,7 +45,20 @@ export function NextStepSheet({ about, type, onClose }) {
       subtitle={customerLabel(about)}
       onChoose={plan}
       onClose={onClose}
-      footer={<Button variant="link" title={skip} onPress={onClose} />}
+      footer={
+        <>
+          {enquiry?.status === 'surveyed' && (
+            <Button
+              small
+              variant="secondary"
+              icon="document-text-outline"
+              title="Quote now"
+              onPress={quote}
+            />
+          )}
+          <Button variant="link" title={skip} onPress={onClose} />
+        </>
+      }
     />
   );
 }

@@ -2,7 +2,8 @@ import { dayOf, daysBetween, formatDay } from '@bilty/domain/days.js';
 import { formatMoney } from '@bilty/domain/money.js';
 import { INVOICE_STATUSES, UNPAID_STATUSES } from '@bilty/domain/statuses.js';
 import { useNavigation } from '@react-navigation/native';
-import { Button, Card, counted, dotted, Facts, Notice, RecordRow, Section } from '../../components';
+import { Button, Card, counted, dotted, Facts, Notice, RecordRow, Row, Section } from '../../components';
+import { DueActions } from '../../components/DueActions';
 import { ListsState } from '../../components/ListsState';
 import { LockedPaper } from '../../components/LockedPaper';
 import { printedState } from '../../documents/parts';
@@ -78,6 +79,19 @@ export function IssuedInvoice({ invoice }) {
           ]}
         />
       </Summary>
+      {unpaid && (
+        <Card rows>
+          <Row
+            title="Ask for payment"
+            subtitle="Call, or send a reminder"
+            actions={
+              <DueActions
+                due={{ number: invoice.number, dueDate, phone: invoice.customerPhone, total: balance }}
+              />
+            }
+          />
+        </Card>
+      )}
       <Receipts invoice={invoice} />
       <IssuedCharges resource="invoices" document={invoice} />
       <Card>

@@ -1,11 +1,12 @@
 import { LIMITS } from '@bilty/domain/schemas/fields.js';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { Button, Card, Notice, Sheet, Touch } from '../../components';
 import { askForCamera } from '../../device/camera';
 import { openSettings } from '../../device/settings';
 import { useAction, useField } from '../../hooks';
+import { withdrawMedia } from '../../services/changes';
 import styles from '../../styles/CarPhotosStyles';
 import { CameraSheet } from './CameraSheet';
 import { StoredPicture } from './StoredPicture';
@@ -45,9 +46,19 @@ export function PhotoGrid({ keys, onRemove }) {
   );
 }
 
+/** A photo that leaves the form, removed or discarded with the draft, leaves the upload queue too. */
+function useWithdrawing(keys) {
+  const before = useRef(keys);
+  useEffect(() => {
+    before.current.filter((key) => !keys.includes(key)).forEach((key) => withdrawMedia(key));
+    before.current = keys;
+  }, [keys]);
+}
+
 export function PhotosCard() {
   const { getValues } = useFormContext();
   const { value: keys, onChange } = useField('photoKeys');
+  useWithdrawing(keys);
   const [camera, setCamera] = useState('closed');
   const [openCamera, asking] = useAction(async () => {
     Keyboard.dismiss();

@@ -1,7 +1,7 @@
 import { formatDay } from '@bilty/domain/days.js';
 import { formatMoneyBrief } from '@bilty/domain/money.js';
 import { formatPhone } from '@bilty/domain/phone.js';
-import { JOB_STATUSES } from '@bilty/domain/statuses.js';
+import { JOB_STATUSES, UNPAID_STATUSES } from '@bilty/domain/statuses.js';
 import {
   accessLabel,
   Button,
@@ -24,7 +24,7 @@ import {
 import { callNumber } from '../../device/reach';
 import { useAction } from '../../hooks';
 import { setStatus } from '../../services/changes';
-import { useRecord } from '../../services/reads';
+import { useList, useRecord } from '../../services/reads';
 import { Comments } from './Comments';
 import { JobDocuments } from './JobDocuments';
 
@@ -76,6 +76,24 @@ function Origin({ job }) {
   );
 }
 
+/** What is left to do about a delivered job's money, as a button's props; nothing once it is paid. */
+function useBillingStep(navigation, job) {
+  const { items } = useList('invoices', { jobId: job.id });
+  if (!['delivered', 'closed'].includes(job.status)) return null;
+  const unpaid = items.findLast(({ status }) => UNPAID_STATUSES.includes(status));
+  if (unpaid)
+    return {
+      title: 'Record payment',
+      onPress: () => navigation.navigate('ReceiptForm', { invoiceId: unpaid.id }),
+    };
+  if (job.invoiceCount > 0 || job.status === 'closed') return null;
+  const draft = items.find(({ status }) => status === 'draft');
+  return {
+    title: 'Make invoice',
+    onPress: () => navigation.navigate('InvoiceEditor', draft ? { id: draft.id } : { jobId: job.id }),
+  };
+}
+
 function Job({ navigation, job, refresh }) {
   const [move] = useAction(async (status) => {
     if (!(await confirm(questionFor(job, status)))) return;
@@ -84,15 +102,14 @@ function Job({ navigation, job, refresh }) {
   });
   const [call] = useAction(() => callNumber(job.customerPhone));
   const { next } = JOB_STATUSES[job.status];
-  const forward = next.filter((status) => status !== 'cancelled');
-  const buttons = forward.map((status, index) => (
-    <Button
-      key={status}
-      title={MOVES[status]}
-      variant={index === 0 ? 'primary' : 'secondary'}
-      onPress={() => move(status)}
-    />
-  ));
+  const moves = next
+    .filter((status) => status !== 'cancelled')
+    .map((status) => ({ title: MOVES[status], onPress: () => move(status) }));
+  const buttons = [useBillingStep(navigation, job), ...moves]
+    .filter(Boolean)
+    .map((step, index) => (
+      <Button key={step.title} {...step} variant={index === 0 ? 'primary' : 'secondary'} />
+    ));
 
   return (
     <Screen

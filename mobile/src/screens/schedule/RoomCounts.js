@@ -1,11 +1,20 @@
 import { inventoryLine } from '@bilty/domain/schemas/enquiries.js';
 import { countOf, itemsIn, recount } from '@bilty/domain/survey.js';
 import { useState } from 'react';
-import { Button, Card, IconButton, Inline, Sheet, Text, TextField, Touch } from '../../components';
-import { useSchemaForm } from '../../hooks';
+import {
+  Button,
+  Card,
+  FormSheet,
+  IconButton,
+  Inline,
+  NumberField,
+  Text,
+  TextField,
+  Touch,
+} from '../../components';
 import styles from '../../styles/RoomCountsStyles';
 
-function Counter({ item, count, onStep }) {
+function Counter({ item, count, onStep, onType }) {
   return (
     <Inline gap="xs" style={styles.line}>
       <Touch onPress={() => onStep(1)} style={styles.name}>
@@ -14,9 +23,11 @@ function Counter({ item, count, onStep }) {
       {count > 0 && (
         <>
           <IconButton icon="remove" tone="slate" label={`One less: ${item}`} onPress={() => onStep(-1)} />
-          <Text variant="heading" center aria-live="polite" style={styles.count}>
-            {count}
-          </Text>
+          <Touch label={`${item}: ${count}. Type the count`} onPress={onType} style={styles.count}>
+            <Text variant="heading" center aria-live="polite">
+              {count}
+            </Text>
+          </Touch>
         </>
       )}
       <IconButton icon="add" tone="green" label={`One more: ${item}`} onPress={() => onStep(1)} />
@@ -24,27 +35,27 @@ function Counter({ item, count, onStep }) {
   );
 }
 
-function OtherItemSheet({ room, onAdd, onClose }) {
-  const form = useSchemaForm({ schema: inventoryLine, defaults: { room, item: '', qty: 1 } });
-  const add = form.submit(({ item }) => {
-    onAdd(item);
-    onClose();
-  });
+/** Types the count of a line, or with no `item` in it, names a new one. `onStep` gets how many more there are. */
+function LineSheet({ line, onStep, onClose }) {
+  const isNew = !line.item;
   return (
-    <Sheet
-      title="Another item"
-      subtitle={room}
-      form={form}
+    <FormSheet
+      title={line.item || 'Another item'}
+      subtitle={line.room}
+      schema={inventoryLine}
+      defaults={line}
+      action={isNew ? 'Add' : 'Set count'}
+      onSave={({ item, qty }) => onStep(item, isNew ? qty : qty - line.qty)}
       onClose={onClose}
-      footer={<Button title="Add" onPress={add} />}
     >
-      <TextField name="item" label="Item" autoFocus onSubmitEditing={add} />
-    </Sheet>
+      {isNew && <TextField name="item" label="Item" autoFocus submits />}
+      <NumberField name="qty" label="How many" whole autoFocus={!isNew} selectTextOnFocus submits />
+    </FormSheet>
   );
 }
 
 export function RoomCounts({ room, inventory, onChange }) {
-  const [naming, setNaming] = useState(false);
+  const [typing, setTyping] = useState(null);
   const step = (item, by) => onChange(recount(inventory, room, item, by));
   return (
     <>
@@ -55,13 +66,17 @@ export function RoomCounts({ room, inventory, onChange }) {
             item={item}
             count={countOf(inventory, room, item)}
             onStep={(by) => step(item, by)}
+            onType={() => setTyping({ room, item, qty: countOf(inventory, room, item) })}
           />
         ))}
-        <Button variant="link" icon="add" title="Another item" onPress={() => setNaming(true)} />
+        <Button
+          variant="link"
+          icon="add"
+          title="Another item"
+          onPress={() => setTyping({ room, item: '', qty: 1 })}
+        />
       </Card>
-      {naming && (
-        <OtherItemSheet room={room} onAdd={(item) => step(item, 1)} onClose={() => setNaming(false)} />
-      )}
+      {typing && <LineSheet line={typing} onStep={step} onClose={() => setTyping(null)} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { dayOf, formatNearDay } from '@bilty/domain/days.js';
+import { dayOf, formatNearDay, toMs } from '@bilty/domain/days.js';
 import { isOverdue } from '@bilty/domain/schedule.js';
 import { day as daySchema } from '@bilty/domain/schemas/fields.js';
 import { useState } from 'react';
@@ -45,7 +45,7 @@ export function Schedule({ navigation, route }) {
 
   const open = useHeld('scheduleItems')
     .filter((item) => !item.done && (!assigneeId || item.assigneeId === assigneeId))
-    .sort((a, b) => a.at.localeCompare(b.at));
+    .sort((a, b) => toMs(a.at) - toMs(b.at));
   const agenda = useList('scheduleItems', { from: day, to: day, dropped: false, assigneeId });
   const add = () => navigation.navigate('ScheduleItem', day > today ? { day } : {});
   const isFree = agenda.status === 'ready' && agenda.items.length === 0;
