@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { tones } from '../../constants/theme';
+import { BAR_TEXT, tones } from '../../constants/theme';
 import styles from '../../styles/ChoicesStyles';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -20,10 +20,14 @@ export function Choices({ choices }) {
         >
           {icon ? <Icon name={icon} color={tones[tone].ink} /> : null}
           <View style={styles.words}>
-            <Text variant="strong" tone={tone}>
+            <Text {...BAR_TEXT} variant="strong" tone={tone}>
               {title}
             </Text>
-            {note ? <Text variant="caption">{note}</Text> : null}
+            {note ? (
+              <Text {...BAR_TEXT} variant="caption">
+                {note}
+              </Text>
+            ) : null}
           </View>
         </Touch>
       ))}

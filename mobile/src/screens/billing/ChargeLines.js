@@ -17,6 +17,7 @@ import {
   Text,
   TextField,
 } from '../../components';
+import { useFit } from '../../components/useFit';
 import styles from '../../styles/ChargeLinesStyles';
 
 export const lineWorking = ({ qty, rate }) => `${qty} × ${formatMoneyBrief(rate)}`;
@@ -35,6 +36,7 @@ function LineAmount({ name }) {
 
 function Line({ index, focus, onRemove }) {
   const name = `items.${index}`;
+  const { cramped } = useFit();
   const labelled = (label) => ({ label: `${label}, line ${index + 1}`, hideLabel: true });
   return (
     <View style={styles.line}>
@@ -45,11 +47,11 @@ function Line({ index, focus, onRemove }) {
           placeholder="Description"
           autoFocus={focus === 'desc'}
         />
-        <View style={styles.figures}>
-          <View style={styles.qty}>
+        <View style={[styles.figures, cramped && styles.stacked]}>
+          <View style={!cramped && styles.qty}>
             <NumberField name={`${name}.qty`} {...labelled('Quantity')} prefix="Qty" selectTextOnFocus />
           </View>
-          <View style={styles.rate}>
+          <View style={!cramped && styles.rate}>
             <MoneyField
               name={`${name}.rate`}
               {...labelled('Rate')}

@@ -28,6 +28,7 @@ function Contact({ customer, onEdit }) {
     <Card>
       <Facts
         items={[
+          ['Name', customer.name],
           ['Mobile', formatPhone(customer.phone)],
           ['Second number', formatPhone(customer.altPhone)],
           ['E-mail', customer.email],
