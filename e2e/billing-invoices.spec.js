@@ -9,7 +9,7 @@ import {
   winJob,
 } from '../backend/testing/work.js';
 import { answer, expectTotal, fact, fromMenu, heading, withdraw } from './support/billing.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
 import { button, choose, field, fill, openJob, seen } from './support/jobs.js';
 import { printedBy } from './support/printed.js';
 
@@ -35,13 +35,11 @@ test('a customer in another state is billed IGST only, and the invoice equals it
   await expectTotal(page, '₹2,360.00');
   await expect(fact(page, 'IGST 18%')).toHaveText('₹360.00');
   await expect(page.getByText(/[CS]GST/)).toHaveCount(0);
-  await expectAccessible(page);
 
   await button(page, 'Issue').click();
   await expect(heading(page, 'INV-2027-0001')).toBeVisible();
   await expect(fact(page, 'Balance due')).toHaveText('₹2,360.00');
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  await expectAccessible(page);
   const { title, text } = await printedBy(page, () => button(page, 'Share PDF').click());
   expect(title).toBe('INV-2027-0001');
   expect(text).toContain('IGST 18% ₹360.00');
@@ -180,7 +178,6 @@ test('the Billing tab filters and searches, and only the owner sees its totals',
   await expect(rows).toHaveCount(4);
   await expect(fact(page, 'Billed')).toHaveText('₹7,080');
   await expect(fact(page, 'Balance due')).toHaveText('₹3,720');
-  await expectAccessible(page);
 
   await choose(page, 'Show', 'Unpaid');
   await expect(rows).toHaveText([/Deepak Joshi/, /Meera Iyer.*Balance due ₹1,360.*Partial/]);

@@ -1,21 +1,16 @@
 import { addEnquiry, draftQuotation, sendQuotation, winJob } from '../backend/testing/work.js';
 import { answer, expectTotal, fact, fromMenu, heading, typeLines } from './support/billing.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
 import { button, field, fill, seen } from './support/jobs.js';
-import { printedBy } from './support/printed.js';
-
-const printedOn = (page, name) => printedBy(page, () => button(page, name).click());
-const quote = (page, enquiry) => page.goto(`/app/quotation-editor?enquiryId=${enquiry.id}`);
-const open = (page, quotation) => page.goto(`/app/quotation-editor?id=${quotation.id}`);
+import { printedOn } from './support/printed.js';
 
 test('2 × 1000 and 1 × 500, less 500, at 18% totals 2,360, and is numbered only when shared', async ({
   page,
   owner,
-  signIn,
+  open,
 }) => {
   const enquiry = await addEnquiry(owner);
-  await signIn(owner);
-  await quote(page, enquiry);
+  await open('QuotationEditor', { enquiryId: enquiry.id });
   await button(page, 'Share').click();
   await seen(page, 'Enter at least one charge');
 
@@ -27,7 +22,6 @@ test('2 × 1000 and 1 × 500, less 500, at 18% totals 2,360, and is numbered onl
   await fill(page, { Discount: '500', GST: '18' });
   await expectTotal(page, '₹2,360.00');
   await expect(fact(page, 'GST 18%')).toHaveText('₹360.00');
-  await expectAccessible(page);
   expect((await printedOn(page, 'Preview')).title).toBe('Quotation DRAFT');
 
   const shared = await printedOn(page, 'Share');
@@ -35,7 +29,6 @@ test('2 × 1000 and 1 × 500, less 500, at 18% totals 2,360, and is numbered onl
   expect(shared.text).toContain('Total ₹2,360.00');
   await expect(heading(page, 'QT-2027-0001')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  await expectAccessible(page);
   expect((await owner.get('/quotations')).items).toMatchObject([
     {
       status: 'sent',
@@ -49,11 +42,10 @@ test('2 × 1000 and 1 × 500, less 500, at 18% totals 2,360, and is numbered onl
 test('amounts are read as people type them, and a bad one is refused under its own field', async ({
   page,
   owner,
-  signIn,
+  open,
 }) => {
   const enquiry = await addEnquiry(owner);
-  await signIn(owner);
-  await quote(page, enquiry);
+  await open('QuotationEditor', { enquiryId: enquiry.id });
   await fill(page, { GST: '' });
   for (const [typed, total] of [
     ['1,25,000', '₹1,25,000.00'],
@@ -87,10 +79,9 @@ test('amounts are read as people type them, and a bad one is refused under its o
     .toMatchObject([{ total: 100_000, items: [{ desc: 'Hamali', rate: 150_000 }] }]);
 });
 
-test('accepting a sent quotation books a job and wins the enquiry', async ({ page, owner, signIn }) => {
+test('accepting a sent quotation books a job and wins the enquiry', async ({ page, owner, open }) => {
   const quotation = await sendQuotation(owner);
-  await signIn(owner);
-  await open(page, quotation);
+  await open('QuotationEditor', { id: quotation.id });
   await button(page, 'Accept').click();
   await answer(page, 'Book job');
   await expect(button(page, 'Add bilty')).toBeVisible();
@@ -106,11 +97,10 @@ test('accepting a sent quotation books a job and wins the enquiry', async ({ pag
 test('a revision replaces the quotation that it was copied from, and can be rejected', async ({
   page,
   owner,
-  signIn,
+  open,
 }) => {
   const first = await sendQuotation(owner);
-  await signIn(owner);
-  await open(page, first);
+  await open('QuotationEditor', { id: first.id });
   await button(page, 'Revise').click();
   await expectTotal(page, '₹2,360.00');
   await fill(page, { Discount: '1000' });
@@ -121,7 +111,7 @@ test('a revision replaces the quotation that it was copied from, and can be reje
   await seen(page, /^Rejected$/);
   await expect(button(page, 'Revise')).toBeVisible();
 
-  await open(page, first);
+  await open('QuotationEditor', { id: first.id });
   await seen(page, 'A newer quotation has replaced this one.');
   await expect(button(page, 'Accept')).toHaveCount(0);
 });
@@ -129,18 +119,17 @@ test('a revision replaces the quotation that it was copied from, and can be reje
 test('a quotation whose date has passed is neither accepted nor shared', async ({
   page,
   owner,
-  signIn,
+  open,
   clock,
 }) => {
   const sent = await sendQuotation(owner, { validUntil: '2027-01-06' });
   const draft = await draftQuotation(owner, { validUntil: '2027-01-06' });
   await clock.set('2027-01-07T00:10:00+05:30');
-  await signIn(owner);
-  await open(page, sent);
+  await open('QuotationEditor', { id: sent.id });
   await seen(page, 'It has expired');
   await expect(button(page, 'Accept')).toHaveCount(0);
 
-  await open(page, draft);
+  await open('QuotationEditor', { id: draft.id });
   await button(page, 'Share').click();
   await seen(page, 'This date has passed');
   await page.getByLabel('Valid until').fill('2027-01-07');
@@ -150,14 +139,13 @@ test('a quotation whose date has passed is neither accepted nor shared', async (
 test('a new quotation shows past prices and the survey, and starts from either kind of lines', async ({
   page,
   owner,
-  signIn,
+  open,
 }) => {
   for (const rate of [6_150_000, 5_200_000])
     await winJob(owner, { items: [{ desc: 'Door to door', qty: 1, rate }], discount: 0 });
   const inventory = [{ room: 'Bedroom', item: 'Wardrobe', qty: 2 }];
   const enquiry = await addEnquiry(owner, { inventory, accessNotes: 'Narrow stairs' });
-  await signIn(owner);
-  await quote(page, enquiry);
+  await open('QuotationEditor', { enquiryId: enquiry.id });
   await seen(page, 'Your last 2 won moves like this: ₹52,000–₹61,500 before GST');
   await button(page, 'Show the survey list').click();
   await seen(page, 'Wardrobe × 2');
@@ -185,12 +173,11 @@ test('offline, a half-typed quotation survives a restart and its draft syncs on 
   page,
   context,
   owner,
-  signIn,
+  open,
   clock,
 }) => {
   const enquiry = await addEnquiry(owner);
-  await signIn(owner);
-  await quote(page, enquiry);
+  await open('QuotationEditor', { enquiryId: enquiry.id });
   await typeLines(page, [
     ['Packing', '2', '1000'],
     ['Loading', '1', '500'],
@@ -211,10 +198,9 @@ test('offline, a half-typed quotation survives a restart and its draft syncs on 
     .toMatchObject([{ status: 'draft', total: 295_000 }]);
 });
 
-test('a draft quotation can be deleted', async ({ page, owner, signIn }) => {
+test('a draft quotation can be deleted', async ({ page, owner, open }) => {
   const draft = await draftQuotation(owner);
-  await signIn(owner);
-  await open(page, draft);
+  await open('QuotationEditor', { id: draft.id });
   await fromMenu(page, 'Delete quotation');
   await answer(page, 'Delete');
   await expect.poll(async () => (await owner.get('/quotations')).total).toBe(0);

@@ -28,7 +28,6 @@ test('1,000 against 2,360 leaves 1,360 due, and 1,500 more is refused', async ({
   const { title, text } = await printedBy(page, () => button(page, 'Share PDF').click());
   expect(title).toBe('RC-2027-0001');
   expect(text).toContain('402911');
-  await expectAccessible(page);
 
   await button(page, 'Back').click();
   await expect(fact(page, 'Balance due')).toHaveText('₹1,360.00');

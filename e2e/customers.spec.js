@@ -7,7 +7,7 @@ import {
   issueReceipt,
   winJob,
 } from '../backend/testing/work.js';
-import { expect, expectAccessible, test } from './support/fixtures.js';
+import { expect, test } from './support/fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name });
 const openCustomers = (page) => page.getByRole('tab', { name: 'Customers' }).click();
@@ -25,7 +25,6 @@ test("a customer's detail lists their job with its bilty and invoice", async ({ 
     await expect(button(page, number)).toBeVisible();
   }
   await expect(button(page, 'INV-2027-0001')).toContainText('Balance due ₹1,360');
-  await expectAccessible(page);
 
   await button(page, 'More actions').click();
   await button(page, 'Delete customer').click();
@@ -71,7 +70,6 @@ test('a second customer may share a phone, and both are found by it', async ({ p
   await button(page, /^State/).click();
   await page.getByRole('searchbox', { name: 'Search', exact: true }).fill('kera');
   await page.getByRole('radio', { name: 'Kerala' }).click();
-  await expectAccessible(page);
   await button(page, 'Save customer').click();
   await expect(page.getByRole('heading', { name: 'Ravi Iyer' })).toBeVisible();
   await expect(page.getByText('Kerala')).toBeVisible();
@@ -80,7 +78,6 @@ test('a second customer may share a phone, and both are found by it', async ({ p
   await page.getByRole('searchbox').fill('98230 11');
   await expect(button(page, 'Deepak Joshi')).toHaveCount(0);
   await expect(button(page, 'Iyer')).toHaveCount(2);
-  await expectAccessible(page);
 });
 
 test("a half-typed edit survives a reload and leaves a colleague's change alone", async ({

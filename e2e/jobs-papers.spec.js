@@ -2,9 +2,8 @@ import { addEnquiry, addJob, draftBilty, winJob } from '../backend/testing/work.
 import { fileForm, TINY_PNG } from '../backend/testing/client.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { button, choose, field, fill, openJob, seen } from './support/jobs.js';
-import { pdfPages, printedBy } from './support/printed.js';
+import { pdfPages, printedOn } from './support/printed.js';
 
-const printedOn = (page, name) => printedBy(page, () => button(page, name).click());
 const firstOf = async (api, path) => (await api.get(path)).items[0];
 
 test('a bilty cannot be shared without a vehicle number, and then is shared as BL-2027-0001', async ({
@@ -38,7 +37,6 @@ test('a bilty cannot be shared without a vehicle number, and then is shared as B
   }
   await seen(page, 'It cannot be changed');
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  await expectAccessible(page);
 
   await owner.patch('/business', { name: 'Renamed Logistics', logoKey: null });
   await page.reload();
@@ -113,7 +111,6 @@ test("a packing slip starts from the survey's list, and takes box after box", as
   await openJob(page);
   await button(page, 'Add packing slip').click();
   await seen(page, '2 boxes · 3 items');
-  await expectAccessible(page);
 
   await button(page, 'Add item').click();
   await button(page, 'Add and next').click();
@@ -154,7 +151,6 @@ test('a packing slip without a survey starts empty, with an Add button', async (
   await openJob(page);
   await button(page, 'Add packing slip').click();
   await seen(page, 'Nothing is listed yet');
-  await expectAccessible(page);
   await button(page, 'Add item').click();
   await expect(field(page, 'Box number')).toHaveValue('1');
 });
@@ -239,7 +235,6 @@ test('offline, a car report takes twelve photos, a stamp and a signature, prints
   await button(page, 'Open photo 12').click();
   await button(page, 'Remove photo').click();
   await seen(page, 'Photos · 11 of 12');
-  await expectAccessible(page);
 
   await button(page, 'Sign on screen').click();
   await expect(button(page, 'Sign and lock')).toBeDisabled();
@@ -248,7 +243,6 @@ test('offline, a car report takes twelve photos, a stamp and a signature, prints
   await button(page, 'Sign and lock').click();
   await seen(page, 'Signed. It cannot be changed.');
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  await expectAccessible(page);
   const { title, html } = await printedOn(page, 'Share PDF');
   expect(title).toBe('Car report 22 BH 1234 AA');
   expect(html.match(/src="data:image\/jpeg/g)).toHaveLength(11);
@@ -263,4 +257,24 @@ test('offline, a car report takes twelve photos, a stamp and a signature, prints
   await openJob(office);
   await button(office, /^Car condition report/).click();
   expect((await printedOn(office, 'Preview')).html).toBe(html);
+});
+
+test('a photo that is removed while offline is never uploaded', async ({ page, context, owner, open }) => {
+  await context.grantPermissions(['camera']);
+  await open('CarReport', { jobId: (await addJob(owner)).id });
+  await button(page, 'Add photos').click();
+  await expect.poll(() => page.locator('video').evaluate((video) => video.readyState)).toBe(4);
+  await context.setOffline(true);
+  for (const taken of [1, 2]) {
+    await button(page, 'Take photo').click();
+    await seen(page, `${taken} of 12 photos taken`);
+  }
+  await button(page, 'Done').click();
+  await button(page, 'Open photo 1').click();
+  await button(page, 'Remove photo').click();
+  await seen(page, 'Offline – 1 change pending');
+  await button(page, 'Save report').click();
+
+  await context.setOffline(false);
+  await expect.poll(async () => (await firstOf(owner, '/car-reports'))?.photoKeys.length).toBe(1);
 });

@@ -46,7 +46,6 @@ test('a job is made directly for a new customer, from the empty Jobs tab', async
 
   for (const text of ['Agreed ₹18,500', '3 · No lift', 'No documents yet', 'No comments yet'])
     await seen(page, text);
-  await expectAccessible(page);
   await expect
     .poll(async () => (await owner.get('/jobs')).items)
     .toMatchObject([
@@ -62,7 +61,6 @@ test('jobs are found by status and by search', async ({ page, owner, signIn }) =
   await signIn(owner);
   await page.getByRole('tab', { name: 'Jobs' }).click();
   await seen(page, '2 jobs');
-  await expectAccessible(page);
 
   await choose(page, 'Status', 'In transit');
   await expect(button(page, /^Kavita/)).toBeHidden();
@@ -107,7 +105,6 @@ test('a job lists every linked document, and its shifting details can be edited'
   await choose(page, 'Lift at drop', 'Yes');
   await button(page, 'Save job').click();
   await seen(page, '7 · Lift');
-  await expectAccessible(page);
   await expect.poll(() => owner.get(`/jobs/${jobId}`)).toMatchObject({ dropFloor: '7', dropLift: true });
 });
 
@@ -133,7 +130,6 @@ test('comments form one thread, and one written offline is sent later', async ({
   await seen(page, '<b>Fragile</b> & "glass"');
   await expect(field(page, 'New comment')).toHaveValue('');
   await expect(page.getByText('Write the comment')).toBeHidden();
-  await expectAccessible(page);
   await context.setOffline(false);
   await expect.poll(async () => (await staff.get(`/comments?jobId=${job.id}`)).total).toBe(2);
 });

@@ -1,14 +1,14 @@
 import { answer, expectTotal, fact, heading, typeLines } from './support/billing.js';
 import { expect, test } from './support/fixtures.js';
 import { button, choose, field, fill, seen } from './support/jobs.js';
-import { printedBy } from './support/printed.js';
+import { printedOn } from './support/printed.js';
 
 const OWNER = '9000000555';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function expectShared(page, buttonName, number, words) {
-  const { title, text } = await printedBy(page, () => button(page, buttonName).click());
+  const { title, text } = await printedOn(page, buttonName);
   expect(title).toBe(number);
   for (const expected of ['Konkan Carriers', 'Meera Iyer', ...words]) expect(text).toContain(expected);
 }
@@ -65,7 +65,7 @@ test('one move goes from sign-in to a paid invoice, and is all there after a res
     await button(page, 'Add bilty').click();
     await fill(page, { 'Vehicle number': 'mh 12 ab 1234', "Driver's phone": '9123456789' });
     await expect(field(page, 'To')).toHaveValue('Kochi');
-    await expectShared(page, 'Share', 'BL-2027-0001', ['MH 12 AB 1234']);
+    await expectShared(page, 'Share', 'BL-2027-0001', ['MH 12 AB 1234', '₹45,000.00', 'Billed']);
     await button(page, 'Back').click();
     await button(page, 'Mark in transit').click();
     await answer(page, 'Yes');
@@ -74,7 +74,7 @@ test('one move goes from sign-in to a paid invoice, and is all there after a res
   });
 
   await test.step('bill what was quoted', async () => {
-    await button(page, 'Add invoice').click();
+    await button(page, 'Make invoice').click();
     await expectTotal(page, '₹53,100.00');
     await button(page, 'Issue').click();
     await expectShared(page, 'Share PDF', 'INV-2027-0001', ['CGST 9% ₹4,050.00', 'BL-2027-0001']);
@@ -85,6 +85,7 @@ test('one move goes from sign-in to a paid invoice, and is all there after a res
     await expect(heading(page, 'RC-2027-0001')).toBeVisible();
     await button(page, 'Back').click();
     await expect(fact(page, 'Balance due')).toHaveText('₹33,100.00');
+    await expect(button(page, 'Remind about INV-2027-0001')).toBeVisible();
     await takePayment(page, '33,100', 'Cash');
     await expectShared(page, 'Share PDF', 'RC-2027-0002', ['₹33,100.00']);
     await button(page, 'Back').click();

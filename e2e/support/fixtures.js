@@ -9,6 +9,7 @@
  *   staff      The same for a staff member of that business.
  *   signIn     `await signIn(owner)` signs `page` in through the screen, and resolves once the
  *              sign-in screen has gone. It also takes a bare identity, and another page.
+ *   open       `await open('InvoiceEditor', {id})` shows that screen to the owner, signing in the first time.
  *   newPhone   `await newPhone()` is a page with storage of its own; `newPhone(staff)` signs it in.
  *   clock      Runs from 10 am IST on 6 January 2027, on the server and in every page: `now()`,
  *              `today()`, `await set(instant)`, and `await advance(ms)`, which fires due timers.
@@ -20,6 +21,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { startLiveServer } from '../../backend/testing/live-server.js';
 import { sharedClock } from './clock.js';
+import { visit } from './routes.js';
 import { signInThroughScreen } from './sign-in.js';
 
 export { expect };
@@ -63,6 +65,14 @@ export const test = base.extend({
       await signInThroughScreen(page, person.identity ?? person, (identity) => server.codes.get(identity));
       return page;
     }),
+
+  open({ page, owner, signIn }, use) {
+    let signingIn;
+    return use(async (route, params) => {
+      await (signingIn ??= signIn(owner));
+      await visit(page, route, params);
+    });
+  },
 
   async newPhone({ browser, watch, signIn }, use) {
     const contexts = [];

@@ -1,4 +1,5 @@
 import { extractText } from 'unpdf';
+import { button } from './jobs.js';
 
 /**
  * Runs `action`, and gives `{title, html, text}` of the page that the app then sent to the browser's
@@ -24,6 +25,8 @@ export async function printedBy(page, action) {
   await action();
   return capture.evaluate(({ printed }) => printed);
 }
+
+export const printedOn = (page, buttonName) => printedBy(page, () => button(page, buttonName).click());
 
 /** Prints HTML to a PDF at `path` with Chromium, and gives the text of each page, read back from the file. */
 export async function pdfPages(browser, html, path) {
