@@ -161,3 +161,21 @@ test('the list scrolls past its first page and keeps its place', async ({ page, 
   await button(page, 'Back').click();
   await expect(oldest).toBeInViewport();
 });
+
+test('a list scrolled at its end moves only as far as it is scrolled', async ({ page, owner, signIn }) => {
+  const { id: customerId } = await addCustomer(owner);
+  for (let count = 0; count < 300; count++) await addEnquiry(owner, { customerId });
+  await signIn(owner);
+  await openEnquiries(page);
+  await choose(page, 'Show', 'All 300');
+  const first = button(page, /ENQ-2027-0300/);
+  const moved = await first.evaluate(async (list) => {
+    const frame = () => new Promise(requestAnimationFrame);
+    while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+    for (; list.scrollTop < 15_000; await frame()) list.scrollTop = list.scrollHeight;
+    const dropped = list.scrollTop;
+    for (let count = 0; count < 60; count++, await frame()) list.scrollTop += 10;
+    return list.scrollTop - dropped;
+  });
+  expect(moved).toBeLessThanOrEqual(600);
+});

@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { FlatList, Platform } from 'react-native';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
+import styles from '../styles/ListStyles';
 import { Button } from './Button';
 import { Section } from './Card';
 import { Notice } from './Notice';
@@ -43,11 +44,13 @@ export function List({ list, renderItem, empty, header, sectionOf, ...props }) {
       onEndReached={() => list.hasMore && list.loadMore()}
       onEndReachedThreshold={1.5}
       initialNumToRender={6}
-      maxToRenderPerBatch={4}
-      windowSize={9}
+      maxToRenderPerBatch={2}
+      updateCellsBatchingPeriod={25}
+      windowSize={5}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      ListFooterComponentStyle={styles.end}
       contentContainerStyle={pageStyle}
       {...props}
     />
