@@ -17,11 +17,16 @@ async function goOffline(page) {
   await page.context().setOffline(true);
 }
 
-async function editQuotation(page, quotation, texts) {
+/** Drafts a quotation on the server, and resolves to it once the phone has edited it with no signal. */
+async function editQuotationOffline({ page, owner, signIn }, texts) {
+  const quotation = await draftQuotation(owner);
+  await signIn(owner);
+  await goOffline(page);
   await page.goto(`/app/quotation-editor?id=${quotation.id}`);
   await fill(page, texts);
   await button(page, 'Save draft').click();
   await seen(page, 'Offline – 1 change pending');
+  return quotation;
 }
 
 async function saveCustomer(page, name, phone) {
@@ -164,10 +169,7 @@ test('Edit opens a parked change with its content, and saving sends it corrected
   signIn,
   owner,
 }) => {
-  const quotation = await draftQuotation(owner);
-  await signIn(owner);
-  await goOffline(page);
-  await editQuotation(page, quotation, { Discount: '2000', GST: '5' });
+  const quotation = await editQuotationOffline({ page, owner, signIn }, { Discount: '2000', GST: '5' });
   await owner.patch(`/quotations/${quotation.id}`, { items: [{ desc: 'Packing', qty: 1, rate: 100_000 }] });
 
   await context.setOffline(false);
@@ -187,10 +189,7 @@ test("a clash of lines shows both versions, and Keep mine sends this phone's", a
   signIn,
   owner,
 }) => {
-  const quotation = await draftQuotation(owner);
-  await signIn(owner);
-  await goOffline(page);
-  await editQuotation(page, quotation, { 'Rate, line 1': '1500' });
+  const quotation = await editQuotationOffline({ page, owner, signIn }, { 'Rate, line 1': '1500' });
   await openPending(page);
   await owner.patch(`/quotations/${quotation.id}`, { items: [{ desc: 'Crane', qty: 1, rate: 900_000 }] });
 

@@ -29,7 +29,7 @@ import { History } from './History';
 import { MergeSheet, useDuplicates } from './MergeSheet';
 import { NextSteps } from './NextSteps';
 import { Particulars } from './Particulars';
-import { Summary } from './Summary';
+import { QuickActions, Summary } from './Summary';
 import { numberOf, standingOf } from './wording';
 
 function Papers({ enquiry, quotations }) {
@@ -63,14 +63,14 @@ function DuplicateNotice({ enquiry, onMerge }) {
   );
 }
 
-/** Drawn just after the screen's first paint, which then need not wait for it. */
-function AfterOpening({ children }) {
+/** False until the screen's first paint, which shows whose enquiry this is and waits for nothing else. */
+function useOpened() {
   const [opened, setOpened] = useState(false);
   useEffect(() => {
     const frame = requestAnimationFrame(() => startTransition(() => setOpened(true)));
     return () => cancelAnimationFrame(frame);
   }, []);
-  return opened ? children : null;
+  return opened;
 }
 
 function Footer({ enquiry, offered, onLose, onQuote }) {
@@ -96,7 +96,8 @@ function Enquiry({ navigation, enquiry, refresh }) {
   const { id, status, customerPhone, customerAltPhone, mergedIntoId } = enquiry;
   const now = useNow();
   const [sheet, setSheet] = useState(null);
-  const quotations = useList('quotations', { enquiryId: id }).items;
+  const opened = useOpened();
+  const quotations = useList('quotations', { enquiryId: id }, { enabled: opened }).items;
   const open = isOpen(enquiry);
   const canReopen = status === 'lost' && customerPhone && !mergedIntoId;
   const show = (name) => () => setSheet(name);
@@ -152,6 +153,7 @@ function Enquiry({ navigation, enquiry, refresh }) {
       menu={menu || []}
       onRefresh={refresh}
       footer={
+        opened &&
         (open || canReopen) && (
           <Footer
             enquiry={enquiry}
@@ -172,14 +174,20 @@ function Enquiry({ navigation, enquiry, refresh }) {
           {dotted(standingOf(enquiry, now).text, enquiry.lostNote)}
         </Notice>
       )}
-      <Summary enquiry={enquiry} onSchedule={show('schedule')} onQuote={quote} />
-      <AfterOpening>
-        <DuplicateNotice enquiry={enquiry} onMerge={show('merge')} />
-        <NextSteps enquiry={enquiry} />
-        <Papers enquiry={enquiry} quotations={quotations} />
-        <Particulars enquiry={enquiry} />
-        <History enquiry={enquiry} />
-      </AfterOpening>
+      <Summary enquiry={enquiry}>
+        {opened && customerPhone ? (
+          <QuickActions enquiry={enquiry} onSchedule={show('schedule')} onQuote={quote} />
+        ) : null}
+      </Summary>
+      {opened && (
+        <>
+          <DuplicateNotice enquiry={enquiry} onMerge={show('merge')} />
+          <NextSteps enquiry={enquiry} />
+          <Papers enquiry={enquiry} quotations={quotations} />
+          <Particulars enquiry={enquiry} />
+          <History enquiry={enquiry} />
+        </>
+      )}
       {sheet === 'schedule' && <MenuSheet title="Schedule" actions={plans} onClose={close} />}
       {sheet === 'assign' && <AssignSheet enquiries={[enquiry]} onClose={close} />}
       {sheet === 'merge' && <MergeSheet enquiry={enquiry} onClose={close} />}

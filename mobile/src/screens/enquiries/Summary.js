@@ -43,11 +43,9 @@ function StageBar({ enquiry }) {
   );
 }
 
-export function Summary({ enquiry, onSchedule, onQuote }) {
-  const navigation = useNavigation();
+export function Summary({ enquiry, children }) {
   const members = useMembers();
   const now = useNow();
-  const open = isOpen(enquiry);
   return (
     <Card>
       <Inline>
@@ -60,30 +58,35 @@ export function Summary({ enquiry, onSchedule, onQuote }) {
         <StatusPill table={ENQUIRY_STATUSES} status={enquiry.status} />
       </Inline>
       <StageBar enquiry={enquiry} />
-      {enquiry.customerPhone ? (
-        <Columns gap="xs">
-          <IconButton icon="call-outline" tone="blue" caption="Call" onPress={() => startCall(enquiry)} />
-          <IconButton
-            icon="logo-whatsapp"
-            tone="green"
-            caption="WhatsApp"
-            onPress={() => startMessage(enquiry)}
-          />
-          {enquiry.status !== 'lost' && (
-            <IconButton icon="calendar-outline" tone="amber" caption="Schedule" onPress={onSchedule} />
-          )}
-          {open ? (
-            <IconButton icon="document-text-outline" tone="purple" caption="Quote" onPress={onQuote} />
-          ) : (
-            <IconButton
-              icon="person-outline"
-              tone="slate"
-              caption="Customer"
-              onPress={() => navigation.navigate('CustomerDetail', { id: enquiry.customerId })}
-            />
-          )}
-        </Columns>
-      ) : null}
+      {children}
     </Card>
+  );
+}
+
+export function QuickActions({ enquiry, onSchedule, onQuote }) {
+  const navigation = useNavigation();
+  return (
+    <Columns gap="xs">
+      <IconButton icon="call-outline" tone="blue" caption="Call" onPress={() => startCall(enquiry)} />
+      <IconButton
+        icon="logo-whatsapp"
+        tone="green"
+        caption="WhatsApp"
+        onPress={() => startMessage(enquiry)}
+      />
+      {enquiry.status !== 'lost' && (
+        <IconButton icon="calendar-outline" tone="amber" caption="Schedule" onPress={onSchedule} />
+      )}
+      {isOpen(enquiry) ? (
+        <IconButton icon="document-text-outline" tone="purple" caption="Quote" onPress={onQuote} />
+      ) : (
+        <IconButton
+          icon="person-outline"
+          tone="slate"
+          caption="Customer"
+          onPress={() => navigation.navigate('CustomerDetail', { id: enquiry.customerId })}
+        />
+      )}
+    </Columns>
   );
 }

@@ -1,7 +1,7 @@
 import { storageFull } from './errors.js';
 
 /** Every stored value says which layout it has, so that a later release can still open it. */
-export const FORMAT = 1;
+const FORMAT = 1;
 
 export const KEYS = {
   server: 'bilty:server',

@@ -8,7 +8,7 @@ import { RESOURCES } from '@bilty/domain/resources.js';
 
 const REFERENCES = ['customerId', 'enquiryId', 'jobId', 'logoKey', 'signatureKey', 'photoKeys'];
 
-export const makesRecord = (change) => change.kind === 'create' || change.kind === 'media';
+const makesRecord = (change) => change.kind === 'create' || change.kind === 'media';
 
 export const refersTo = (change, id) => REFERENCES.flatMap((field) => change.body[field] ?? []).includes(id);
 
