@@ -3,6 +3,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 /**
  * Metro bundles all that a library's index re-exports, used or not. These parts are never called, so
  * a release build holds an empty module in their place. Take one off the list before using it.
+ * A browser build takes the native libraries from `lib/` and not `src/`, and so keeps their web parts.
  */
 const UNUSED = {
   'zod/v4': [
@@ -15,9 +16,26 @@ const UNUSED = {
   'react-native-reanimated/src': [
     'layoutReanimation/defaultAnimations/index',
     'layoutReanimation/defaultTransitions/index',
+    'layoutReanimation/web/index',
+    'layoutReanimation/web/domUtils',
     'screenTransition/index',
+    'jestUtils/index',
     'platform-specific/workletsVersion',
   ],
+  'react-native-gesture-handler/src/components': [
+    'DrawerLayout',
+    'GestureButtons',
+    'GestureComponents',
+    'Pressable/index',
+    'Swipeable',
+    'Text',
+    'touchables/index',
+  ],
+  'react-native-keyboard-controller/src/components': [
+    'KeyboardChatScrollView/index',
+    'KeyboardToolbar/index',
+  ],
+  'react-native-svg/src': ['xml'],
   'react-native-calendars/src': [
     'agenda/index',
     'calendar-list/new',
