@@ -22,7 +22,7 @@ const copies = (text) => [
 const INDEXES = {
   enquiries: {
     Figures: `createdDay assigneeId status lostReason source route quotedTotal createdAt contactedAt surveyedAt
-      quotedAt closedAt wonPrice id`,
+      quotedAt closedAt wonPrice`,
     Count: 'status',
   },
   jobs: { Customer: 'customerId createdAt id status createdDay' },
