@@ -182,6 +182,12 @@ export const RESOURCES = {
   },
 };
 
+/** The resources of a phone's working set. Deltas keep every record of these current, however it came. */
+export const SYNCED = ['members', 'customers', 'enquiries', 'scheduleItems', 'quotations', 'jobs'];
+
+/** A record's fields that are read from its customer, with their names there. */
+export const FROM_CUSTOMER = { customerName: 'name', customerPhone: 'phone', customerAltPhone: 'altPhone' };
+
 /** The conditions that a list's query parameters stand for. Parameters that are not filters are ignored. */
 export function listConditions(resource, query, now) {
   const conditions = Object.entries(RESOURCES[resource].filters).flatMap(([name, filter]) =>

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { sum } from '#domain/money.js';
-import { RESOURCES } from '#domain/resources.js';
+import { RESOURCES, SYNCED } from '#domain/resources.js';
 import { todoOf } from '../mobile/src/services/core/lists.js';
 import { blockedIn } from '../mobile/src/services/core/queue-rules.js';
-import { SYNCED } from '../mobile/src/services/core/store.js';
 import { marksIn } from './work.js';
 
 const NUMBERED = ['enquiries', 'quotations', 'bilties', 'invoices', 'receipts'];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { SYNCED } from '#domain/resources.js';
 import { businessRecord, RECORDS } from '#domain/schemas/records.js';
-import { SYNCED, workingSet } from '../services/working-set.js';
+import { workingSet } from '../services/working-set.js';
 
 const revision = z.object({ revision: z.int() });
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { isNull } from '#domain/conditions.js';
 import { dayOf } from '#domain/days.js';
 import { derivedFields } from '#domain/new-records.js';
-import { RESOURCES } from '#domain/resources.js';
+import { FROM_CUSTOMER, RESOURCES } from '#domain/resources.js';
 import { RECORDS } from '#domain/schemas/records.js';
 import { quotationStatus } from '#domain/statuses.js';
 import { notFound } from '../core/errors.js';
@@ -10,7 +10,6 @@ import { allOf } from '../core/where.js';
 
 /** How stored rows are read as the API's records. The row is `r`, its customer `c`, its enquiry `e`. */
 
-export const FROM_CUSTOMER = { customerName: 'name', customerPhone: 'phone', customerAltPhone: 'altPhone' };
 const FROM_ENQUIRY = { scheduleItems: ['fromCity', 'toCity', 'goodsType'] };
 
 /** Rows that stay for the sake of past figures, and that nobody can read. */

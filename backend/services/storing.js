@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import { derivedFields, newRecord } from '#domain/new-records.js';
-import { RESOURCES } from '#domain/resources.js';
+import { FROM_CUSTOMER, RESOURCES } from '#domain/resources.js';
 import { RECORDS } from '#domain/schemas/records.js';
 import { SEARCHABLE, searchText } from '#domain/search.js';
 import { encode } from '../core/columns.js';
 import { conflict, notFound } from '../core/errors.js';
 import { inChunks, rowsOf } from '../core/where.js';
 import { unchanged, write } from '../core/write.js';
-import { FROM_CUSTOMER, joinCustomer, rowsWhere } from './reading.js';
+import { joinCustomer, rowsWhere } from './reading.js';
 
 /**
  * Loading and saving rows inside a write. A row is what is stored, plus its customer's name and

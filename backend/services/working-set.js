@@ -1,4 +1,5 @@
 import { dayOf, startOfDay } from '#domain/days.js';
+import { SYNCED } from '#domain/resources.js';
 import { ACTIVE_JOB_STATUSES, isOpen, OPEN_STATUSES } from '#domain/statuses.js';
 import { inSnapshot } from '../core/database.js';
 import { inChunks, rowsOf } from '../core/where.js';
@@ -7,8 +8,6 @@ import { firstRecords } from './lists.js';
 import { asRecords, readRecords, rowsWhere, selectRecord } from './reading.js';
 
 /** What a phone needs with no signal: whole, or as the changes since a revision. */
-
-export const SYNCED = ['members', 'customers', 'enquiries', 'scheduleItems', 'quotations', 'jobs'];
 
 /** The most rows and JSON characters of each part. Together they stay near 3 MB. */
 const BOUNDS = {

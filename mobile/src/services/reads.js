@@ -1,9 +1,8 @@
-import { RESOURCES } from '@bilty/domain/resources.js';
+import { RESOURCES, SYNCED } from '@bilty/domain/resources.js';
 import { urgencyOf, urgencyRules } from '@bilty/domain/urgency.js';
 import { useCallback, useMemo } from 'react';
 import { ENDPOINTS } from '../constants/endpoints.js';
 import { heldMatches, mergePages, openCounts, setCovers, todoOf } from './core/lists.js';
-import { SYNCED } from './core/store.js';
 import { useParams, useServerPages, useServerValue } from './queries.js';
 import { currentAccount, session, syncNow } from './runtime.js';
 import { useAccount, useNow, useShown, useShownSignal } from './watching.js';

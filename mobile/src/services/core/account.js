@@ -1,3 +1,4 @@
+import { SYNCED } from '@bilty/domain/resources.js';
 import { TIMEOUTS } from './client.js';
 import { createIssuing } from './issuing.js';
 import { findKnownCaller } from './known-caller.js';
@@ -5,7 +6,6 @@ import { createOutbox } from './outbox.js';
 import { requestFor } from './queue-rules.js';
 import { createSaving } from './saving.js';
 import { createSignal } from './signal.js';
-import { SYNCED } from './store.js';
 import { openStoredRecords } from './stored-records.js';
 import { createSync } from './sync.js';
 import { createView } from './view.js';

@@ -1,3 +1,4 @@
+import { FROM_CUSTOMER } from '@bilty/domain/resources.js';
 import { RECORDS } from '@bilty/domain/schemas/records.js';
 
 /**
@@ -9,7 +10,6 @@ const same = (...fields) => Object.fromEntries(fields.map((field) => [field, fie
 const having = (resource, fields) =>
   Object.fromEntries(Object.entries(fields).filter(([field]) => field in RECORDS[resource].shape));
 
-const FROM_CUSTOMER = { customerName: 'name', customerPhone: 'phone', customerAltPhone: 'altPhone' };
 const OF_CUSTOMER = same('customerId', 'customerName', 'customerPhone');
 
 const linkedBy = (link, fields) =>

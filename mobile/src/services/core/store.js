@@ -1,9 +1,7 @@
+import { SYNCED } from '@bilty/domain/resources.js';
 import { dequal } from 'dequal';
 import { joined, JOINS } from './joins.js';
 import { createSignal } from './signal.js';
-
-/** The resources of the working set. Deltas keep every record of these current, however it came. */
-export const SYNCED = ['members', 'customers', 'enquiries', 'scheduleItems', 'quotations', 'jobs'];
 
 /** Records read outside the working set, least recently read first to go. */
 const VISITED_LIMIT = 8000;
