@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addCustomer } from '../backend/testing/work.js';
 import { queueOf, stage } from './scenes.js';
 
@@ -38,6 +39,25 @@ test('the known customer gains what was typed, and keeps their name and state', 
     customers.map(({ name, email, stateCode }) => [name, email, stateCode]),
     [['Meera Iyer', 'meera@example.com', '29']],
   );
+});
+
+test('a sync between the saving of the caller and of their enquiry strands neither', async () => {
+  const owner = await backend.newOwner();
+  const phone = await backend.phoneOf(owner);
+  const { account } = phone;
+  const meera = await addCustomer(owner, { phone: NUMBER });
+  let syncing;
+  const { id } = await account.together(async () => {
+    const made = await account.createRecord('customers', { phone: NUMBER }, { caller: { phone: NUMBER } });
+    syncing = account.sync.run();
+    while (!account.view.find('customers', meera.id)) await nextTurn();
+    for (let turn = 0; turn < 20; turn++) await nextTurn();
+    return account.createRecord('enquiries', { customerId: made.id });
+  });
+  await syncing;
+  await account.sync.run();
+  assert.deepEqual(queueOf(phone), []);
+  assert.equal((await owner.get(`/enquiries/${id}`)).customerId, meera.id);
 });
 
 test('one of the family on the same number is a new customer', async () => {

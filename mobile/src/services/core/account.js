@@ -41,7 +41,8 @@ export async function openAccount({ client, memberId, profile: known, onProfile,
     if (kind === 'media')
       return call(fileRequest('/media', await files.part(memberId, id, body.type), { key: id }));
     const known = change.caller && (await findKnownCaller({ call, store }, change));
-    if (known && (await outbox.redirect(change.slot, known))) return;
+    // The enquiry that is saved together with the customer must be in the queue, to be redirected too.
+    if (known && (await lock('together', () => outbox.redirect(change.slot, known)))) return;
     try {
       const answer = await call({ ...requestFor(change), headers: { 'Idempotency-Key': key } });
       if (kind === 'remove') store.forget(resource, id);
@@ -76,6 +77,7 @@ export async function openAccount({ client, memberId, profile: known, onProfile,
 
   return {
     ...createSaving({ ...owned, outbox, view, store, onSaved }),
+    together: (task) => lock('together', () => view.hold(task)).finally(onSaved),
     memberId,
     profile,
     store,

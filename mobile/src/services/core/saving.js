@@ -89,7 +89,6 @@ export function createSaving({ outbox, view, store, files, memberId, newId, now,
 
   return {
     createRecord,
-    together: (task) => view.hold(task).finally(onSaved),
     logActivity: (body) => createRecord('history', body),
     updateRecord: (resource, record, fields) =>
       save(
