@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { countOf, percentOf } from '#domain/reports/cells.js';
 import { owedOn } from '../parts/dues.js';
@@ -36,40 +37,51 @@ function totalsOf(rows) {
   return totals;
 }
 
-async function repeatCustomers(ctx, { lastDay }) {
-  // Testing the day after grouping lets the customers' index do the grouping.
-  const found = await lists
+/** Testing the day after grouping lets the customers' index do the grouping. */
+const repeatCustomers = (ctx, { lastDay }) =>
+  lists
     .rowsOfList(ctx, lists.list('jobs', 'Jobs', { status: lists.LIVE_JOB_STATUSES }))
     .select('customerId')
     .groupBy('customerId')
     .having(sql`count(*) filter (where "createdDay" <= ${lastDay}) > 1`)
     .execute();
-  return new Set(found.map(({ customerId }) => customerId));
+
+/** Each row's customer and amount, joined in turn. */
+async function entriesOf(query, amount) {
+  const entry = sql`'"' || "customerId" || '",' || ${sql.ref(amount)}`;
+  return (await query.select(joined(entry).as('text')).executeTakeFirst()).text;
 }
+
+/** A query's answer. `work` is done once the query has been sent, while PostgreSQL is busy with it. */
+const meanwhile = async (answer, work) => (await Promise.all([answer, setImmediate().then(work)]))[0];
 
 /** Most customers have one invoice, so adding up here is quicker than having the database group them. */
 async function accountsIn(ctx, scope, invoices, receipts) {
-  const repeaters = await repeatCustomers(ctx, scope);
   const accounts = new Map();
   function open(id) {
-    const repeat = repeaters.has(id) ? 'Yes' : 'No';
-    const account = { id, repeat, count: 0, revenue: 0, collected: 0, balance: 0 };
+    const account = { id, repeat: 'No', count: 0, revenue: 0, collected: 0, balance: 0 };
     accounts.set(id, account);
     return account;
   }
-  async function post(query, amount, add) {
-    const entry = sql`'"' || "customerId" || '",' || ${sql.ref(amount)}`;
-    const { text } = await query.select(joined(entry).as('text')).executeTakeFirst();
+  function post(text, add) {
     const entries = unjoined([text]);
     for (let place = 0; place < entries.length; place += 2)
       add(accounts.get(entries[place]) ?? open(entries[place]), entries[place + 1]);
   }
-  await post(lists.rowsOfList(ctx, invoices), 'total', (account, total) => {
-    account.count += 1;
-    account.revenue += total;
-  });
-  await post(lists.rowsOfList(ctx, receipts), 'amount', (account, amount) => (account.collected += amount));
-  await post(owedOn(ctx, scope.lastDay, {}), 'balance', (account, balance) => (account.balance += balance));
+  const billed = await entriesOf(lists.rowsOfList(ctx, invoices), 'total');
+  const paid = await meanwhile(entriesOf(lists.rowsOfList(ctx, receipts), 'amount'), () =>
+    post(billed, (account, total) => {
+      account.count += 1;
+      account.revenue += total;
+    }),
+  );
+  const repeaters = await meanwhile(repeatCustomers(ctx, scope), () =>
+    post(paid, (account, amount) => (account.collected += amount)),
+  );
+  const owed = await entriesOf(owedOn(ctx, scope.lastDay, {}), 'balance');
+  post(owed, (account, balance) => (account.balance += balance));
+  for (const { customerId } of repeaters)
+    if (accounts.has(customerId)) accounts.get(customerId).repeat = 'Yes';
   return [...accounts.values()];
 }
 
