@@ -10,7 +10,7 @@ export const SQLITE_PRAGMAS = [
   'synchronous = FULL',
   'foreign_keys = ON',
   'secure_delete = ON',
-  'cache_size = -36000',
+  'cache_size = -26000',
 ];
 
 export const sqliteFile = (dataDir) => join(dataDir, 'bilty.sqlite');
