@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { inSnapshot, openDatabase } from '../core/database.js';
+import { openDatabase } from '../core/database.js';
+import { inSnapshot } from '../core/snapshot.js';
 import { openMediaStore } from '../core/media-store.js';
 import { allTables, inBatches } from '../core/tables.js';
 import { openLedger } from './ledger.js';

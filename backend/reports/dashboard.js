@@ -5,7 +5,7 @@ import { attentionTo, stagesNote, todoAttention } from '#domain/reports/attentio
 import { AGES } from '#domain/reports/catalogue.js';
 import { listConditions } from '#domain/resources.js';
 import { ENQUIRY_STATUSES, OPEN_STATUSES } from '#domain/statuses.js';
-import { inSnapshot } from '../core/database.js';
+import { inSnapshot } from '../core/snapshot.js';
 import { isOwner } from '../core/guard.js';
 import { rowsOf } from '../core/where.js';
 import { countRows, firstRecords } from '../services/lists.js';

@@ -2,9 +2,9 @@ import { formatDay, toIso } from '#domain/days.js';
 import { formatRange } from '#domain/ranges.js';
 import { REPORTS } from '#domain/reports/catalogue.js';
 import { isNumeric } from '#domain/reports/cells.js';
-import { inSnapshot } from '../core/database.js';
 import { forbidden, invalid, notFound } from '../core/errors.js';
 import { isOwner } from '../core/guard.js';
+import { inSharedSnapshot } from '../core/snapshot.js';
 import { cellsOf, permitted } from './audience.js';
 import { csvOf } from './csv.js';
 import { filledInChunks } from './parts/tables.js';
@@ -18,7 +18,7 @@ const DEFINITIONS = new Map(
 function withReport(ctx, type, query, use) {
   if (!DEFINITIONS.has(type)) throw notFound('report');
   if (REPORTS[type].ownerOnly && !isOwner(ctx)) throw forbidden('Only the owner can see this report');
-  return inSnapshot(ctx, async (snapshot) => {
+  return inSharedSnapshot(ctx, async (snapshot) => {
     const scope = await scopeOf(snapshot, type, query);
     const { table, tables = [], ...rest } = await DEFINITIONS.get(type).compute(snapshot, scope);
     const shown = (each) => ({ ...each, columns: permitted(ctx, each.columns) });

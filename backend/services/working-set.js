@@ -1,7 +1,7 @@
 import { dayOf, startOfDay } from '#domain/days.js';
 import { SYNCED } from '#domain/resources.js';
 import { ACTIVE_JOB_STATUSES, isOpen, OPEN_STATUSES } from '#domain/statuses.js';
-import { inSnapshot } from '../core/database.js';
+import { inSnapshot } from '../core/snapshot.js';
 import { inChunks, rowsOf } from '../core/where.js';
 import { readBusiness } from './business.js';
 import { firstRecords } from './lists.js';

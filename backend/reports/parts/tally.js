@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import quickselect from 'quickselect';
 import { listConditions } from '#domain/resources.js';
+import { sideBySide } from '../../core/snapshot.js';
 import { allOf } from '../../core/where.js';
 import { joined, unjoined } from './joined.js';
 import { DAY_COLUMNS, narrowed, rowsOfList } from './lists.js';
@@ -82,10 +83,14 @@ export async function earlierOf(ctx, scope, list, measures) {
 }
 
 /** A tally that has its `compared` measures as `earlier`. */
-export const tallyAndCompare = async (ctx, scope, list, measures, { by, compared }) => ({
-  ...(await tally(ctx, list, measures, { by })),
-  earlier: await earlierOf(ctx, scope, list, only(measures, compared)),
-});
+export async function tallyAndCompare(ctx, scope, list, measures, { by, compared }) {
+  const [tallied, earlier] = await sideBySide(
+    ctx,
+    (side) => tally(side, list, measures, { by }),
+    (side) => earlierOf(side, scope, list, only(measures, compared)),
+  );
+  return { ...tallied, earlier };
+}
 
 /** The list behind one measure. `of` says which part of the whole it is. */
 export function listBehind(list, { label, filters, sum, median }, of) {

@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import { countOf, percentOf } from '#domain/reports/cells.js';
+import { sideBySide } from '../../core/snapshot.js';
 import { owedOn } from '../parts/dues.js';
 import { joined, unjoined } from '../parts/joined.js';
 import * as lists from '../parts/lists.js';
@@ -46,15 +46,6 @@ const repeatCustomers = (ctx, { lastDay }) =>
     .having(sql`count(*) filter (where "createdDay" <= ${lastDay}) > 1`)
     .execute();
 
-/** Each row's customer and amount, joined in turn. */
-async function entriesOf(query, amount) {
-  const entry = sql`'"' || "customerId" || '",' || ${sql.ref(amount)}`;
-  return (await query.select(joined(entry).as('text')).executeTakeFirst()).text;
-}
-
-/** A query's answer. `work` is done once the query has been sent, while PostgreSQL is busy with it. */
-const meanwhile = async (answer, work) => (await Promise.all([answer, setImmediate().then(work)]))[0];
-
 /** Most customers have one invoice, so adding up here is quicker than having the database group them. */
 async function accountsIn(ctx, scope, invoices, receipts) {
   const accounts = new Map();
@@ -63,23 +54,27 @@ async function accountsIn(ctx, scope, invoices, receipts) {
     accounts.set(id, account);
     return account;
   }
-  function post(text, add) {
+  async function post(query, amount, add) {
+    const entry = sql`'"' || "customerId" || '",' || ${sql.ref(amount)}`;
+    const { text } = await query.select(joined(entry).as('text')).executeTakeFirst();
     const entries = unjoined([text]);
     for (let place = 0; place < entries.length; place += 2)
       add(accounts.get(entries[place]) ?? open(entries[place]), entries[place + 1]);
   }
-  const billed = await entriesOf(lists.rowsOfList(ctx, invoices), 'total');
-  const paid = await meanwhile(entriesOf(lists.rowsOfList(ctx, receipts), 'amount'), () =>
-    post(billed, (account, total) => {
-      account.count += 1;
-      account.revenue += total;
-    }),
+  const [repeaters] = await sideBySide(
+    ctx,
+    async (side) => {
+      await post(lists.rowsOfList(side, invoices), 'total', (account, total) => {
+        account.count += 1;
+        account.revenue += total;
+      });
+      return repeatCustomers(side, scope);
+    },
+    async (side) => {
+      await post(owedOn(side, scope.lastDay, {}), 'balance', (account, owed) => (account.balance += owed));
+      await post(lists.rowsOfList(side, receipts), 'amount', (account, paid) => (account.collected += paid));
+    },
   );
-  const repeaters = await meanwhile(repeatCustomers(ctx, scope), () =>
-    post(paid, (account, amount) => (account.collected += amount)),
-  );
-  const owed = await entriesOf(owedOn(ctx, scope.lastDay, {}), 'balance');
-  post(owed, (account, balance) => (account.balance += balance));
   for (const { customerId } of repeaters)
     if (accounts.has(customerId)) accounts.get(customerId).repeat = 'Yes';
   return [...accounts.values()];

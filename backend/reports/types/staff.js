@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { groupDigits } from '#domain/money.js';
 import { percentOf } from '#domain/reports/cells.js';
+import { sideBySide } from '../../core/snapshot.js';
 import { list, receivedEnquiries } from '../parts/lists.js';
 import { CONVERSION, conversionFigure, WON_VALUE } from '../parts/measures.js';
 import { byValue, membersOf, nameIn, ranked, rankingChart, sliceTable } from '../parts/slices.js';
@@ -25,13 +26,16 @@ const SCHEDULE_MEASURES = {
 };
 
 export async function compute(ctx, scope) {
-  const byMember = (whole, measures) =>
-    tallyAndCompare(ctx, scope, whole, measures, {
+  const byMember = (whole, measures) => (side) =>
+    tallyAndCompare(side, scope, whole, measures, {
       by: ['day', 'assigneeId'],
       compared: Object.keys(measures),
     });
-  const enquiries = await byMember(receivedEnquiries(scope), ENQUIRY_MEASURES);
-  const schedule = await byMember(list('scheduleItems', 'Schedule', scope.range), SCHEDULE_MEASURES);
+  const [enquiries, schedule] = await sideBySide(
+    ctx,
+    byMember(receivedEnquiries(scope), ENQUIRY_MEASURES),
+    byMember(list('scheduleItems', 'Schedule', scope.range), SCHEDULE_MEASURES),
+  );
 
   const members = await membersOf(ctx);
   const ids = members.map(({ id }) => id);
