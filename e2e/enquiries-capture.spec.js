@@ -126,10 +126,15 @@ test('a known number shows the customer, their jobs and who has their open enqui
   await fill(page, { 'Mobile number': '98230' });
   await card(page, 'Meera Iyer').click();
   await seen(page, 'Meera Iyer has an open enquiry, Pune → Bengaluru, with Imran Staff');
-  await seen(page, '1 job so far · last Nashik → Pune');
   await expectAccessible(page);
+  await expect(page.getByText('1 job so far · last Nashik → Pune')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Bengaluru').click();
+  await button(page, 'Pune').click();
   await save(page);
-  await expectStored(owner, '/enquiries', [{ customerId }, { customerId }]);
+  await expectStored(owner, '/enquiries', [
+    { customerId, fromCity: 'Bengaluru', toCity: 'Pune' },
+    { customerId },
+  ]);
 
   await page.goto('/app/enquiry-form');
   await fill(page, { 'Mobile number': '9823011223', Name: 'Ravi Iyer' });

@@ -5,7 +5,7 @@ import { Notice } from './Notice';
 /** Brings a field's view into sight. A scrolling Screen provides it. */
 export const RevealContext = createContext(null);
 
-/** For each field on show, by name, the function that takes the user to it. */
+/** For each field on show, by name, the `{focus, reveal}` that take the user to it. */
 export const FocusersContext = createContext(null);
 
 /** Saves the form of a FormSheet, for the field that `submits` it on Enter. */

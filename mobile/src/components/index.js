@@ -7,7 +7,7 @@ export { useOpenItems } from './contact/useOpenItems';
 export { askNextStep, ContactButtons, ContactHost, startCall, startMessage } from './ContactFlow';
 export { askReason, confirm, DialogHost, tell } from './Dialog';
 export { ChipsField, MemberField, SheetField, StateField, SwitchField, Toggle } from './fields/ChoiceFields';
-export { CityField } from './fields/CityField';
+export { CityFields } from './fields/CityFields';
 export { CustomerField, SamePhoneNotice } from './fields/CustomerField';
 export { DateField, DateInput, DateTimeField } from './fields/DateFields';
 export { FieldFrame } from './fields/FieldFrame';

@@ -11,9 +11,9 @@ export function useField(name, onValue) {
   const inputRef = useRef(null);
 
   useEffect(() => {
-    focusers.set(name, () => {
-      inputRef.current?.focus();
-      if (frameRef.current) reveal?.(frameRef.current);
+    focusers.set(name, {
+      focus: () => inputRef.current?.focus(),
+      reveal: () => frameRef.current && reveal?.(frameRef.current),
     });
     return () => focusers.delete(name);
   }, [focusers, name, reveal]);

@@ -42,8 +42,9 @@ export function useSchemaForm({ schema, check, defaults = {}, draftKey }) {
     const names = Object.keys(fields);
     setFaulted(true);
     names.forEach((name) => form.setError(name, { type: 'invalid', message: fields[name] }));
-    const [, focus] = [...focusers].find(([name]) => names.includes(name)) ?? [];
-    focus?.();
+    const [, first] = [...focusers].find(([name]) => names.includes(name)) ?? [];
+    first?.focus();
+    first?.reveal();
     const unseen = names.find((name) => !focusers.has(name));
     setFailure(unseen === undefined ? null : fields[unseen]);
   }
@@ -94,6 +95,7 @@ export function useSchemaForm({ schema, check, defaults = {}, draftKey }) {
     restart,
     restored: draft.restored,
     discard: () => restart(saved.current),
+    focus: (name) => focusers.get(name).focus(),
     focusers,
   };
 }

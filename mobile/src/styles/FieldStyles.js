@@ -47,7 +47,6 @@ export default StyleSheet.create({
     backgroundColor: 'transparent',
   },
   chips: { marginVertical: -spacing.xs },
-  suggestions: { gap: spacing.sm },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: sizes.touch },
   toggleWords: { flex: 1 },
   track: { width: 50, padding: 3, borderRadius: radii.pill, backgroundColor: colors.muted },

@@ -15,7 +15,7 @@ export function NewCaller({ form, bind, autoFocus, onKnown }) {
   function choose(customer) {
     form.setValue('phone', formatPhone(customer.phone), { shouldValidate: true });
     form.setValue('name', customer.name ?? '');
-    form.focusers.get('fromCity')();
+    form.focus('fromCity');
   }
 
   return (

@@ -9,7 +9,7 @@ import {
   Button,
   Card,
   ChipsField,
-  CityField,
+  CityFields,
   Columns,
   counted,
   DateField,
@@ -44,7 +44,7 @@ function useBinding(form, unchecked, setUnchecked) {
     ...(next && {
       enterKeyHint: 'next',
       submitBehavior: 'submit',
-      onSubmitEditing: () => form.focusers.get(next)(),
+      onSubmitEditing: () => form.focus(next),
     }),
   });
 }
@@ -53,10 +53,12 @@ function MoveFields({ bind, earliest, children }) {
   const { business } = useSession();
   return (
     <Card>
-      <Columns>
-        <CityField {...bind('fromCity', 'toCity')} label="From" />
-        <CityField {...bind('toCity')} label="To" />
-      </Columns>
+      <CityFields
+        fields={[
+          { ...bind('fromCity', 'toCity'), label: 'From' },
+          { ...bind('toCity'), label: 'To' },
+        ]}
+      />
       <Columns>
         <DateField {...bind('moveDate')} label="Move date" placeholder="Not fixed" min={earliest} clearable />
         <ChipsField {...bind('hasVehicle')} label="Vehicle to move" options={YES_NO} />

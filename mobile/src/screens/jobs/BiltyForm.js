@@ -4,7 +4,7 @@ import { PAY_BASES } from '@bilty/domain/statuses.js';
 import {
   Card,
   ChipsField,
-  CityField,
+  CityFields,
   Columns,
   customerLabel,
   dotted,
@@ -63,10 +63,12 @@ function DraftBilty({ job, record, customer, enquiry, quotation }) {
           multiline
         />
         <TextField name="consignee" label="Consignee" multiline />
-        <Columns>
-          <CityField name="fromCity" label="From" />
-          <CityField name="toCity" label="To" />
-        </Columns>
+        <CityFields
+          fields={[
+            { name: 'fromCity', label: 'From' },
+            { name: 'toCity', label: 'To' },
+          ]}
+        />
       </Card>
       <Card title="Goods">
         <TextField name="goods" label="Description" />

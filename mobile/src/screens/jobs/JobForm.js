@@ -3,7 +3,7 @@ import { useState } from 'react';
 import {
   Button,
   Card,
-  CityField,
+  CityFields,
   customerLabel,
   CustomerField,
   DateField,
@@ -21,7 +21,7 @@ import { useRecord } from '../../services/reads';
 function EndCard({ title, end, city, day }) {
   return (
     <Card title={title}>
-      <CityField {...city} />
+      <CityFields fields={[city]} />
       <PlaceFields end={end} />
       <DateField {...day} placeholder="Not fixed" clearable />
     </Card>

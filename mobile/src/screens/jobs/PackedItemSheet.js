@@ -26,7 +26,7 @@ export function AddItemSheet({ items, draftKey, onAdd, onClose }) {
 
   const add = form.submit(async (item) => {
     onAdd(item);
-    form.focusers.get('contents')();
+    form.focus('contents');
     await form.restart(nextPackedItem([...items, item]));
     return false;
   });
