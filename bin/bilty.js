@@ -2,16 +2,14 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { program } from 'commander';
-import { readSettings } from '../backend/core/settings.js';
-import { backUp } from '../backend/operations/backups.js';
 import { exitWith } from '../backend/operations/console.js';
-import { moveToPostgres } from '../backend/operations/move.js';
-import { restore } from '../backend/operations/restore.js';
 
 const { description, version } = JSON.parse(
   readFileSync(new URL('../package.json', import.meta.url), 'utf8'),
 );
-const settings = () => readSettings(process.env);
+
+// Each command loads its own code, or `serve` would hold a second copy beside its thread's.
+const settings = async () => (await import('../backend/core/settings.js')).readSettings(process.env);
 
 function listUnder(heading, names) {
   if (names.length) console.log([heading, ...names].join('\n  '));
@@ -37,8 +35,9 @@ program
   .description('copy the database and the media, also while the server runs')
   .argument('[folder]', 'a new folder; by default one beside the daily backups, kept 21 days')
   .action(async (folder) => {
+    const { backUp } = await import('../backend/operations/backups.js');
     console.log(
-      `Backed up to ${await backUp(settings(), { now: Date.now(), folder: folder && resolve(folder) })}`,
+      `Backed up to ${await backUp(await settings(), { now: Date.now(), folder: folder && resolve(folder) })}`,
     );
   });
 
@@ -51,7 +50,8 @@ program
     'have every owner confirm the next document numbers, if the ledger may be behind',
   )
   .action(async (folder, { confirmNumbers }) => {
-    const { replaced, unconfirmed, staffInDoubt } = await restore(settings(), resolve(folder), {
+    const { restore } = await import('../backend/operations/restore.js');
+    const { replaced, unconfirmed, staffInDoubt } = await restore(await settings(), resolve(folder), {
       now: Date.now(),
       confirmNumbers,
     });
@@ -74,7 +74,8 @@ program
     'move the SQLite data in DATA_DIR into the empty database at DATABASE_URL; stop the server first',
   )
   .action(async () => {
-    const kept = await moveToPostgres(settings(), { now: Date.now() });
+    const { moveToPostgres } = await import('../backend/operations/move.js');
+    const kept = await moveToPostgres(await settings(), { now: Date.now() });
     console.log('Moved to PostgreSQL. Keep DATABASE_URL set from now on.');
     console.log(`The SQLite data is kept for 21 days in ${kept}`);
   });

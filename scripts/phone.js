@@ -5,10 +5,10 @@ await script(async () => {
   await installPackages();
   // A phone reaches the API over the local network, not on the loopback address.
   process.env.HOST ??= '0.0.0.0';
-  const { server } = await import('../backend/server.js');
+  const { stop } = await import('../backend/server.js');
   try {
     await runExpo(['start', ...process.argv.slice(2)]);
   } finally {
-    await server.stop();
+    await stop();
   }
 });

@@ -48,7 +48,9 @@ function smsSender({ smsGatewayUrl }, timeout) {
 
 const consoleSender = {
   channels: { phone: true, email: true },
-  send: async (identity, code) => console.log(`Sign-in code for ${identity}: ${code}`),
+  // A thread's output is passed on later, and the code must be there once the request is answered.
+  send: (identity, code) =>
+    new Promise((resolve) => process.stdout.write(`Sign-in code for ${identity}: ${code}\n`, resolve)),
 };
 
 /** What delivers sign-in codes. The console serves only a trial with neither channel set up. */

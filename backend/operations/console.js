@@ -14,7 +14,7 @@ export function exitWith(error) {
 }
 
 /** Where people can reach a server that listens on this host. */
-export function originsOf(host, port) {
+function originsOf(host, port) {
   const everywhere = host === '0.0.0.0' || host === '::';
   const hosts = everywhere
     ? Object.values(networkInterfaces())
@@ -24,3 +24,11 @@ export function originsOf(host, port) {
     : [host];
   return hosts.map((name) => `http://${name.includes(':') ? `[${name}]` : name}:${port}`);
 }
+
+export const greetingFor = ({ host, smtpUrl, smsGatewayUrl }, port) =>
+  [
+    ...originsOf(host, port).map((origin) => `Bilty is running at ${origin}`),
+    ...(smtpUrl || smsGatewayUrl
+      ? []
+      : ['No mail server or SMS gateway is set, so sign-in codes will appear here.']),
+  ].join('\n');
