@@ -62,6 +62,17 @@ export function formatRange({ from, to }, today) {
   return `${formatDay(from, to)} – ${end}`;
 }
 
+/** The same, but whole months go by name alone: "Nov", "Jul–Sep 2026". */
+export function formatRangeBrief(range, today) {
+  const { from, to } = range;
+  if (from !== rangeAround(from, 'month').from || to !== rangeAround(to, 'month').to)
+    return formatRange(range, today);
+  const month = (day, known) =>
+    calendar(day).format(known && yearOf(known) === yearOf(day) ? 'MMM' : 'MMM YYYY');
+  if (yearOf(from) !== yearOf(to)) return `${month(from)} – ${month(to)}`;
+  return from.slice(0, 7) === to.slice(0, 7) ? month(to, today) : `${month(from, to)}–${month(to, today)}`;
+}
+
 export const GROUPS = { day: 'Day', week: 'Week', month: 'Month', year: 'Year' };
 
 const MAX_PERIODS = 400;

@@ -6,6 +6,7 @@ import {
   comparisonRange,
   daysIn,
   formatRange,
+  formatRangeBrief,
   groupsFor,
   periodsOf,
   presetRange,
@@ -41,6 +42,14 @@ test('each preset has its days, and is compared with the same days of the unit b
 test('a comparison stops at the end of a shorter month, and a whole month takes all of a longer one', () => {
   assert.deepEqual(described('this_month', '2028-03-31'), ['1–31 Mar 2028', '1–29 Feb 2028']);
   assert.deepEqual(described('last_month', '2027-03-10'), ['1–28 Feb 2027', '1–31 Jan 2027']);
+});
+
+test('in brief, only whole months lose their days', () => {
+  const brief = (from, to) => formatRangeBrief({ from, to }, '2026-12-31');
+  assert.equal(brief('2026-11-01', '2026-11-30'), 'Nov');
+  assert.equal(brief('2026-11-01', '2026-11-29'), '1–29 Nov');
+  assert.equal(brief('2025-07-01', '2025-09-30'), 'Jul–Sep 2025');
+  assert.equal(brief('2025-04-01', '2026-03-31'), 'Apr 2025 – Mar 2026');
 });
 
 test('the financial year turns on 1 April', () => {

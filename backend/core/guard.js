@@ -1,19 +1,19 @@
 import { createHash } from 'node:crypto';
 import { forbidden, invalid, Refusal, unauthorized } from './errors.js';
+import { runPrepared } from './prepared.js';
 
 /** Who is calling, read from the database on each request so that a removal takes effect at once. */
-function callerFinder(db) {
-  const compiled = db
-    .selectFrom('sessions as s')
-    .leftJoin('members as m', (join) =>
-      join.onRef('m.authUserId', '=', 's.userId').on((eb) => eb('m.active', '=', eb.lit(1))),
-    )
-    .leftJoin('businesses as b', 'b.id', 'm.businessId')
-    .select(['s.userId', 'm.id as memberId', 'm.role', 'm.businessId', 'b.revision', 'b.stateCode'])
-    .where('s.id', '=', '')
-    .compile();
-  return async (sessionId) => (await db.executeQuery({ ...compiled, parameters: [sessionId] })).rows[0];
-}
+const findCaller = (db, sessionId) =>
+  runPrepared(db, 'caller', { sessionId }, (slots) =>
+    db
+      .selectFrom('sessions as s')
+      .leftJoin('members as m', (join) =>
+        join.onRef('m.authUserId', '=', 's.userId').on((eb) => eb('m.active', '=', eb.lit(1))),
+      )
+      .leftJoin('businesses as b', 'b.id', 'm.businessId')
+      .select(['s.userId', 'm.id as memberId', 'm.role', 'm.businessId', 'b.revision', 'b.stateCode'])
+      .where('s.id', '=', slots.sessionId),
+  );
 
 function sessionIdOf(request, now) {
   try {
@@ -30,7 +30,6 @@ function sessionIdOf(request, now) {
  * is 'public', 'user' (signed in, with or without a business), 'member' (the default) or 'owner'.
  */
 export function guardRoutes(app, shared) {
-  const findCaller = callerFinder(shared.db);
   app.decorateRequest('ctx', null);
 
   app.addHook('onRequest', async (request) => {
@@ -47,7 +46,7 @@ export function guardRoutes(app, shared) {
     if (access === 'public') return;
 
     const sessionId = sessionIdOf(request, ctx.now);
-    const caller = await findCaller(sessionId);
+    const [caller] = await findCaller(ctx.db, sessionId);
     if (!caller) throw unauthorized();
     ctx.user = { id: caller.userId, sessionId };
     if (caller.memberId) {

@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { inTransaction } from './transaction.js';
 
 const FOLDER = new URL('../migrations/', import.meta.url);
 // Any number that every server process agrees on.
@@ -15,8 +16,8 @@ const knownMigrations = () =>
  * own migrator uses no transaction on SQLite. A migration exports `up(db, engine)`.
  */
 export function migrate(database) {
-  return database.transaction().execute(async (db) => {
-    if (database.engine === 'postgres') {
+  return inTransaction(database, async (db) => {
+    if (db.engine === 'postgres') {
       await db
         .selectNoFrom((eb) => eb.fn('pg_advisory_xact_lock', [eb.lit(MIGRATION_LOCK)]).as('lock'))
         .execute();
@@ -36,7 +37,7 @@ export function migrate(database) {
     }
     for (const name of known.filter((candidate) => !applied.includes(candidate))) {
       const { up } = await import(new URL(`${name}.js`, FOLDER));
-      await up(db, database.engine);
+      await up(db, db.engine);
       await db.insertInto('migrations').values({ name }).execute();
     }
   });

@@ -1,27 +1,19 @@
-import { sql } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
+import { inTransaction } from './transaction.js';
 
 /** Runs `read(ctx)` on one unchanging view of the data, so that figures from several queries agree. */
-export function inSnapshot(ctx, read) {
-  const transaction = ctx.db.transaction();
-  const steady =
-    ctx.db.engine === 'postgres' ? transaction.setIsolationLevel('repeatable read') : transaction;
-  return steady.execute((db) => read({ ...ctx, db }));
-}
+export const inSnapshot = (ctx, read) =>
+  inTransaction(ctx.db, (db) => read({ ...ctx, db }), ctx.db.engine === 'postgres' && 'repeatable read');
 
 /** A snapshot for long reads, in which `sideBySide` may take a second connection. */
-export const inSharedSnapshot = (ctx, read) => inSnapshot({ ...ctx, spareDb: ctx.db.spare }, read);
+export const inSharedSnapshot = (ctx, read) => inSnapshot({ ...ctx, inTwinOf: ctx.db.inTwinOf }, read);
 
-/** The answers of two reads of a snapshot: made at once if it has a spare connection, otherwise in turn. */
-export async function sideBySide({ spareDb, ...ctx }, first, second) {
-  if (!spareDb) return [await first(ctx), await second(ctx)];
-  const { rows } = await sql`select pg_export_snapshot() as name`.execute(ctx.db);
-  const answers = [
-    first(ctx),
-    inSnapshot({ ...ctx, db: spareDb }, async (twin) => {
-      await sql`set transaction snapshot ${sql.lit(rows[0].name)}`.execute(twin.db);
-      return second(twin);
-    }),
-  ];
+/** The answers of two reads of a snapshot. They are made at once if it can take a second connection. */
+export async function sideBySide({ inTwinOf, ...ctx }, first, second) {
+  const answers = inTwinOf
+    ? // SQLite blocks this thread, so the second read's queries must be on their way before the first starts.
+      [setImmediate(ctx).then(first), inTwinOf(ctx.db, (db) => second({ ...ctx, db }))]
+    : [first(ctx), second(ctx)];
   // If one fails, the snapshot must still outlive the other.
   await Promise.allSettled(answers);
   return Promise.all(answers);

@@ -1,5 +1,7 @@
 import { encode } from './columns.js';
 import { conflict, unauthorized } from './errors.js';
+import { insertPrepared, runPrepared } from './prepared.js';
+import { inTransaction } from './transaction.js';
 
 class Unchanged {
   constructor(result) {
@@ -12,17 +14,26 @@ export const unchanged = (result) => new Unchanged(result);
 
 /** The first result of a request that was sent before, or null after claiming nothing. */
 async function earlierResult(db, businessId, { key, fingerprint }) {
-  const earlier = await db
-    .selectFrom('idempotencyKeys')
-    .select(['fingerprint', 'result'])
-    .where('businessId', '=', businessId)
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const [earlier] = await runPrepared(db, 'earlier result', { businessId, key }, (slots) =>
+    db
+      .selectFrom('idempotencyKeys')
+      .select(['fingerprint', 'result'])
+      .where((eb) => eb.and(slots)),
+  );
   if (earlier && earlier.fingerprint !== fingerprint) {
     throw conflict('This Idempotency-Key was already used for a different request');
   }
   return earlier && unchanged(earlier.result.value);
 }
+
+const raiseRevision = (db, id) =>
+  runPrepared(db, 'raise revision', { id }, (slots) =>
+    db
+      .updateTable('businesses')
+      .set((eb) => ({ revision: eb('revision', '+', eb.lit(1)) }))
+      .where('id', '=', slots.id)
+      .returningAll(),
+  );
 
 /**
  * The one write path. Raising the business's revision first lines up its writers on both engines,
@@ -37,13 +48,8 @@ export async function write(ctx, work) {
   const noted = { numbers: [], erased: [] };
   let result;
   try {
-    result = await ctx.db.transaction().execute(async (db) => {
-      const business = await db
-        .updateTable('businesses')
-        .set((eb) => ({ revision: eb('revision', '+', 1) }))
-        .where('id', '=', businessId)
-        .returningAll()
-        .executeTakeFirst();
+    result = await inTransaction(ctx.db, async (db) => {
+      const [business] = await raiseRevision(db, businessId);
       if (!business) throw unauthorized();
       const earlier = ctx.idempotency && (await earlierResult(db, businessId, ctx.idempotency));
       if (earlier) {
@@ -57,7 +63,7 @@ export async function write(ctx, work) {
       const value = outcome instanceof Unchanged ? outcome.result : outcome;
       if (ctx.idempotency) {
         const row = encode({ businessId, ...ctx.idempotency, result: { value }, createdAt: now });
-        await db.insertInto('idempotencyKeys').values(row).execute();
+        await insertPrepared(db, 'idempotencyKeys', row);
       }
       return value;
     });

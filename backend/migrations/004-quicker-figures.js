@@ -24,6 +24,7 @@ const INDEXES = {
     Figures: `createdDay assigneeId status lostReason source route quotedTotal createdAt contactedAt surveyedAt
       quotedAt closedAt wonPrice`,
     Count: 'status',
+    Search: 'createdAt id search',
   },
   jobs: { Customer: 'customerId createdAt id status createdDay' },
   receipts: {

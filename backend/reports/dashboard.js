@@ -1,16 +1,17 @@
 import { dayOf, toIso } from '#domain/days.js';
 import { formatMoneyBrief } from '#domain/money.js';
-import { presetRange, rangeAround, shift } from '#domain/ranges.js';
+import { presetRange, rangeAround } from '#domain/ranges.js';
 import { attentionTo, stagesNote, todoAttention } from '#domain/reports/attention.js';
 import { AGES } from '#domain/reports/catalogue.js';
 import { listConditions } from '#domain/resources.js';
 import { ENQUIRY_STATUSES, OPEN_STATUSES } from '#domain/statuses.js';
-import { inSnapshot } from '../core/snapshot.js';
+import { inSharedSnapshot, sideBySide } from '../core/snapshot.js';
 import { isOwner } from '../core/guard.js';
 import { rowsOf } from '../core/where.js';
 import { countRows, firstRecords } from '../services/lists.js';
 import { countReasons } from '../services/todo.js';
 import { cellsOf, permitted } from './audience.js';
+import { monthsChart } from './dashboard-chart.js';
 import { dueFilters, overdueFilters } from './parts/dues.js';
 import * as lists from './parts/lists.js';
 import {
@@ -22,12 +23,11 @@ import {
   revenueNote,
   TO_INVOICE,
 } from './parts/measures.js';
-import { byPeriod, byValue, rankingOf, trendChart } from './parts/slices.js';
-import { adding, counting, figureOf, only, tally, tallyAndCompare } from './parts/tally.js';
+import { byValue, rankingOf } from './parts/slices.js';
+import { adding, counting, figureOf, tally, tallyAndCompare } from './parts/tally.js';
 import { comparisonOf } from './scope.js';
 
 const TODAY_SHOWN = 50;
-const CHART_MONTHS = 6;
 
 const countIn = (ctx, list) => countRows(lists.rowsOfList(ctx, list));
 
@@ -115,21 +115,12 @@ async function movesOf(ctx, { today }) {
   return [figureOf(moves, 'today'), figureOf(moves, 'week')];
 }
 
-async function monthlyChart(ctx, scope, title, listOf, measures) {
-  const range = { from: shift(scope.range.from, 'month', 1 - CHART_MONTHS), to: scope.today };
-  const days = await tally(ctx, listOf({ ...scope, range }), measures, { by: ['day'] });
-  return trendChart(title, days, byPeriod(days, { range, group: 'month' }), Object.keys(measures));
-}
-
 const thisMonth = (ctx, scope, listOf, measures) =>
   tallyAndCompare(ctx, scope, listOf(scope), measures, { compared: Object.keys(measures) });
 
 async function moneyOf(ctx, scope, dues) {
   const revenue = await thisMonth(ctx, scope, lists.billedInvoices, REVENUE);
   const collected = await thisMonth(ctx, scope, lists.collectedReceipts, COLLECTED);
-  const title = 'Revenue and collections by month';
-  const billed = await monthlyChart(ctx, scope, title, lists.billedInvoices, only(REVENUE, ['total']));
-  const paid = await monthlyChart(ctx, scope, title, lists.collectedReceipts, COLLECTED);
   return {
     totals: {
       unpaidTotal: dues.figure.value,
@@ -144,14 +135,6 @@ async function moneyOf(ctx, scope, dues) {
     }),
     collected: figureOf(collected, 'total', { key: 'collected', label: 'Collected this month' }),
     booked: figureOf(await thisMonth(ctx, scope, lists.bookedJobs, BOOKED), 'booked'),
-    chart: {
-      ...billed,
-      series: [...billed.series, ...paid.series],
-      points: billed.points.map((point, month) => ({
-        ...point,
-        bars: [...point.bars, ...paid.points[month].bars],
-      })),
-    },
   };
 }
 
@@ -170,47 +153,51 @@ function startedBy(ctx) {
     .then((found) => Object.fromEntries(Object.keys(tests).map((key) => [key, Boolean(found[key])])));
 }
 
+async function figuresOf(ctx, scope) {
+  const plan = await dayPlan(ctx, scope);
+  const pipeline = await pipelineOf(ctx, scope);
+  const dues = await duesOf(ctx, scope);
+  const enquiries = await thisMonth(ctx, scope, lists.receivedEnquiries, CONVERSION);
+  const money = isOwner(ctx) ? await moneyOf(ctx, scope, dues) : null;
+  const toDo = {
+    key: 'today',
+    label: 'To do today',
+    kind: 'count',
+    value: plan.todayCount,
+    opens: plan.todayOpens,
+  };
+  return {
+    asOf: toIso(ctx.now),
+    day: scope.today,
+    ...plan,
+    openEnquiries: pipeline.openEnquiries,
+    ...money?.totals,
+    started: await startedBy(ctx),
+    attention: await attentionOf(ctx, scope, dues.overdue),
+    headline: money
+      ? [money.revenue, dues.figure, pipeline.figure, money.collected]
+      : [pipeline.figure, toDo],
+    month: [
+      ...(money ? [money.booked] : []),
+      figureOf(enquiries, 'received'),
+      figureOf(enquiries, 'won'),
+      conversionFigure(enquiries),
+    ],
+    pipeline: pipeline.stages,
+    moves: await movesOf(ctx, scope),
+  };
+}
+
 export const dashboard = (request) =>
-  inSnapshot(request, async (ctx) => {
+  inSharedSnapshot(request, async (ctx) => {
     const today = dayOf(ctx.now);
     const range = presetRange('this_month', today);
     const comparison = comparisonOf(range, 'this_month', ctx.now);
     const scope = { today, range, comparison, memberId: isOwner(ctx) ? null : ctx.member.id };
-
-    const plan = await dayPlan(ctx, scope);
-    const pipeline = await pipelineOf(ctx, scope);
-    const dues = await duesOf(ctx, scope);
-    const enquiries = await thisMonth(ctx, scope, lists.receivedEnquiries, CONVERSION);
-    const money = isOwner(ctx) ? await moneyOf(ctx, scope, dues) : null;
-    const toDo = {
-      key: 'today',
-      label: 'To do today',
-      kind: 'count',
-      value: plan.todayCount,
-      opens: plan.todayOpens,
-    };
-    const won = only(CONVERSION, ['received', 'won']);
-    return {
-      asOf: toIso(ctx.now),
-      day: today,
-      ...plan,
-      openEnquiries: pipeline.openEnquiries,
-      ...money?.totals,
-      started: await startedBy(ctx),
-      attention: await attentionOf(ctx, scope, dues.overdue),
-      headline: money
-        ? [money.revenue, dues.figure, pipeline.figure, money.collected]
-        : [pipeline.figure, toDo],
-      month: [
-        ...(money ? [money.booked] : []),
-        figureOf(enquiries, 'received'),
-        figureOf(enquiries, 'won'),
-        conversionFigure(enquiries),
-      ],
-      pipeline: pipeline.stages,
-      chart:
-        money?.chart ??
-        (await monthlyChart(ctx, scope, 'My enquiries by month', lists.receivedEnquiries, won)),
-      moves: await movesOf(ctx, scope),
-    };
+    const [figures, chart] = await sideBySide(
+      ctx,
+      (side) => figuresOf(side, scope),
+      (side) => monthsChart(side, scope),
+    );
+    return { ...figures, chart };
   });

@@ -164,6 +164,29 @@ onEachEngine('Financial reports', (backend) => {
     ]);
   });
 
+  it("count a customer's receipts by their own dates, whichever side of the range their invoices lie", async () => {
+    const regular = await work.addCustomer(owner, { name: 'Deccan Traders' });
+    const [older] = [await billCustomer(regular), await billCustomer(regular)];
+    await work.issueReceipt(owner, older, 1_000);
+    setClock('2027-01-06T10:00');
+    await work.issueReceipt(owner, older, 2_000);
+    const newer = await work.issueInvoice(owner);
+    await work.issueReceipt(owner, newer, 4_000, { date: '2026-12-31' });
+    const bounced = await work.issueReceipt(owner, newer, 8_000, { date: '2026-12-30' });
+    await owner.post(`/receipts/${bounced.id}/cancel`, { reason: 'Bounced' });
+
+    assert.deepEqual(cellsIn(await report('customers'), 'customer', 'collected'), [
+      ['Deccan Traders', 1_000],
+      ['Kavita Nair', 4_000],
+    ]);
+    const january = await report('customers', JANUARY);
+    assert.deepEqual(cellsIn(january, 'customer', 'collected'), [
+      ['Kavita Nair', 0],
+      ['Deccan Traders', 2_000],
+    ]);
+    assert.equal(figureIn(january.figures, 'repeatPct').note, 'Of revenue, from 0 customers');
+  });
+
   it('call a customer by their phone once their name is cleared', async () => {
     const { customerId } = await work.issueInvoice(owner);
     await owner.patch(`/customers/${customerId}`, { name: null });

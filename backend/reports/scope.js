@@ -1,6 +1,6 @@
 import { DAY, dayOf, daysBetween } from '#domain/days.js';
 import { NONE } from '#domain/filters.js';
-import { comparisonRange, formatRange, presetRange, rangeProblem, usualGroup } from '#domain/ranges.js';
+import { comparisonRange, formatRangeBrief, presetRange, rangeProblem, usualGroup } from '#domain/ranges.js';
 import { AGES, FILTER_LABELS, REPORTS } from '#domain/reports/catalogue.js';
 import { invalid, refuseIf } from '../core/errors.js';
 import { loadRow } from '../services/storing.js';
@@ -13,7 +13,7 @@ export function comparisonOf(range, preset, now) {
   const needsYear = daysBetween(earlier.from, range.to) > HALF_A_YEAR;
   return {
     ...earlier,
-    label: formatRange(earlier, needsYear ? range.to : earlier.to),
+    label: formatRangeBrief(earlier, needsYear ? range.to : earlier.to),
     until: now - daysBetween(earlier.from, range.from) * DAY,
   };
 }

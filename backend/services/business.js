@@ -4,6 +4,7 @@ import { DEFAULT_PREFIXES } from '#domain/numbering.js';
 import { encode } from '../core/columns.js';
 import { conflict, invalid } from '../core/errors.js';
 import { isOwner } from '../core/guard.js';
+import { inTransaction } from '../core/transaction.js';
 import { write } from '../core/write.js';
 import { requireMedia } from './media.js';
 import { advanceCounter, nextNumbers } from './numbering.js';
@@ -12,14 +13,13 @@ import { renewTokens } from './sessions.js';
 import { identityOf, invitesFor } from './staff.js';
 import { insertRow } from './storing.js';
 
-export async function readBusiness(ctx) {
-  const business = await ctx.db
-    .selectFrom('businesses')
-    .selectAll()
-    .where('id', '=', ctx.business.id)
-    .executeTakeFirst();
-  return { ...business, nextNumbers: await nextNumbers(ctx) };
-}
+export const loadBusiness = (ctx) =>
+  ctx.db.selectFrom('businesses').selectAll().where('id', '=', ctx.business.id).executeTakeFirst();
+
+export const readBusiness = async (ctx) => ({
+  ...(await loadBusiness(ctx)),
+  nextNumbers: await nextNumbers(ctx),
+});
 
 export async function readMe(ctx) {
   if (!ctx.member) return { member: null, business: null, invites: await invitesFor(ctx) };
@@ -53,7 +53,7 @@ export async function foundBusiness(ctx, { ownerName, ...profile }) {
     name: ownerName ?? 'Owner',
     active: true,
   };
-  await ctx.db.transaction().execute(async (db) => {
+  await inTransaction(ctx.db, async (db) => {
     await db.insertInto('businesses').values(encode(business)).execute();
     await insertRow({ ...ctx, db, business }, 'members', owner);
   });

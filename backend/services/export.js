@@ -3,6 +3,7 @@ import yazl from 'yazl';
 import { BYTE_ORDER_MARK, csvLines } from '../core/csv.js';
 import { businessTables, inBatches } from '../core/tables.js';
 import { rowsOf } from '../core/where.js';
+import { loadBusiness } from './business.js';
 
 const words = (text) => new Set(text.split(/\s+/));
 
@@ -11,6 +12,9 @@ const LEFT_OUT = words(`idempotencyKeys removals businessId revision search auth
   invoiceDay invoiceDueDate`);
 const AMOUNTS = words(`rate discount subtotal taxable tax cgst sgst igst roundOff total paid balance amount
   quotedTotal agreedAmount billed declaredValue freight invoiceTotal balanceAfter`);
+
+/** Rows are read while the ones before them are being compressed. */
+const READ_AHEAD = { objectMode: false, highWaterMark: 512 * 1024 };
 
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/png': 'png' };
 
@@ -45,11 +49,7 @@ async function* pictureOf(ctx, key) {
 
 /** A zip of every table and picture of the business, as a stream. Each part is read when its turn comes. */
 export async function exportBusiness(ctx) {
-  const business = await ctx.db
-    .selectFrom('businesses')
-    .selectAll()
-    .where('id', '=', ctx.business.id)
-    .executeTakeFirst();
+  const business = await loadBusiness(ctx);
   const pictures = await rowsOf(ctx, 'media').select(['key', 'type']).execute();
   const tables = (await businessTables()).filter(({ name }) => !LEFT_OUT.has(name));
 
@@ -59,7 +59,7 @@ export async function exportBusiness(ctx) {
   zip.on('error', fail);
   const add = (path, chunks, compressionLevel = 2) =>
     zip.addReadStreamLazy(path, { mtime: new Date(ctx.now), compressionLevel }, (give) =>
-      give(null, Readable.from(chunks, { objectMode: false }).on('error', fail)),
+      give(null, Readable.from(chunks, READ_AHEAD).on('error', fail)),
     );
 
   add('README.txt', [ABOUT]);

@@ -8,6 +8,7 @@ import { findTable } from '#domain/import/table.js';
 import { invalid, tooLarge } from '../core/errors.js';
 import { refreshStatistics } from '../core/tables.js';
 import { inChunks } from '../core/where.js';
+import { loadBusiness } from './business.js';
 import { importBatch, notYetImported } from './import-batch.js';
 import { filledRowsOf } from './import-file.js';
 
@@ -52,11 +53,7 @@ export async function importEnquiries(ctx, bytes, query) {
   const columns = chosenColumns(table, query.columns);
   if (!query.dateOrder) refuseMonthFirst(table.rows, columns);
 
-  const { sources } = await ctx.db
-    .selectFrom('businesses')
-    .select('sources')
-    .where('id', '=', ctx.business.id)
-    .executeTakeFirstOrThrow();
+  const { sources } = await loadBusiness(ctx);
   const options = {
     columns,
     today,

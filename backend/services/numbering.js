@@ -1,6 +1,7 @@
 import { dayOf, yearOf } from '#domain/days.js';
 import { DEFAULT_PREFIXES, documentNumber } from '#domain/numbering.js';
 import { conflict } from '../core/errors.js';
+import { runPrepared } from '../core/prepared.js';
 import { rowsOf } from '../core/where.js';
 
 const thisYear = (ctx) => yearOf(dayOf(ctx.now));
@@ -8,16 +9,18 @@ const thisYear = (ctx) => yearOf(dayOf(ctx.now));
 /** Moves a series' counter on by `count`, and returns the serial that comes next. */
 export async function advanceCounter(tx, series, count) {
   const year = thisYear(tx);
-  const { next } = await tx.db
-    .insertInto('counters')
-    .values({ businessId: tx.business.id, series, year, next: 1 + count })
-    .onConflict((clash) =>
-      clash
-        .columns(['businessId', 'series', 'year'])
-        .doUpdateSet((eb) => ({ next: eb('counters.next', '+', count) })),
-    )
-    .returning('next')
-    .executeTakeFirst();
+  const values = { businessId: tx.business.id, series, year, next: 1 + count, step: count };
+  const [{ next }] = await runPrepared(tx.db, 'advance counter', values, ({ step, ...counter }) =>
+    tx.db
+      .insertInto('counters')
+      .values(counter)
+      .onConflict((clash) =>
+        clash
+          .columns(['businessId', 'series', 'year'])
+          .doUpdateSet((eb) => ({ next: eb('counters.next', '+', step) })),
+      )
+      .returning('next'),
+  );
   tx.numbers.push({ series, year, next });
   return next;
 }

@@ -6,6 +6,7 @@ import { FROM_CUSTOMER, RESOURCES } from '#domain/resources.js';
 import { RECORDS } from '#domain/schemas/records.js';
 import { quotationStatus } from '#domain/statuses.js';
 import { notFound } from '../core/errors.js';
+import { runPrepared } from '../core/prepared.js';
 import { allOf } from '../core/where.js';
 
 /** How stored rows are read as the API's records. The row is `r`, its customer `c`, its enquiry `e`. */
@@ -75,10 +76,16 @@ export const rowsWhere = (ctx, resource, conditions) =>
     .selectFrom(`${resource} as r`)
     .where(allOf([['businessId', '=', ctx.business.id], ...visible(resource), ...conditions], 'r.'));
 
+/** What `select(query)` reads of the row with this id, as a list. `name` tells one such `select` from another. */
+export const selectById = ({ db, business }, resource, id, name, select) =>
+  runPrepared(db, `${name} ${resource}`, { businessId: business.id, id }, (slots) =>
+    select(rowsWhere({ db, business: { id: slots.businessId } }, resource, [['id', '=', slots.id]])),
+  );
+
 export async function readRecord(ctx, resource, id) {
-  const rows = await selectRecord(rowsWhere(ctx, resource, [['id', '=', id]]), resource, {
-    whole: true,
-  }).execute();
+  const rows = await selectById(ctx, resource, id, 'record', (row) =>
+    selectRecord(row, resource, { whole: true }),
+  );
   if (!rows.length) throw notFound(RESOURCES[resource].noun);
   return asRecords(ctx, resource, rows)[0];
 }

@@ -5,9 +5,10 @@ import { RECORDS } from '#domain/schemas/records.js';
 import { SEARCHABLE, searchText } from '#domain/search.js';
 import { encode } from '../core/columns.js';
 import { conflict, notFound } from '../core/errors.js';
-import { inChunks, rowsOf } from '../core/where.js';
+import { insertPrepared, runPrepared } from '../core/prepared.js';
+import { inChunks } from '../core/where.js';
 import { unchanged, write } from '../core/write.js';
-import { joinCustomer, rowsWhere } from './reading.js';
+import { joinCustomer, rowsWhere, selectById } from './reading.js';
 
 /**
  * Loading and saving rows inside a write. A row is what is stored, plus its customer's name and
@@ -25,12 +26,16 @@ export const ofCustomer = (customer) => ({
 export const ofParent = (row) =>
   Object.fromEntries(['customerId', ...CUSTOMER_FIELDS].map((field) => [field, row[field]]));
 
-export function loadRows(tx, resource, conditions) {
-  const query = joinCustomer(rowsWhere(tx, resource, conditions), resource).selectAll('r');
-  return ('customerId' in RECORDS[resource].shape ? query.select(CUSTOMER_COLUMNS) : query).execute();
+function selectRows(rows, resource) {
+  const query = joinCustomer(rows, resource).selectAll('r');
+  return 'customerId' in RECORDS[resource].shape ? query.select(CUSTOMER_COLUMNS) : query;
 }
 
-export const findRow = async (tx, resource, id) => (await loadRows(tx, resource, [['id', '=', id]]))[0];
+export const loadRows = (tx, resource, conditions) =>
+  selectRows(rowsWhere(tx, resource, conditions), resource).execute();
+
+export const findRow = async (tx, resource, id) =>
+  (await selectById(tx, resource, id, 'row', (row) => selectRows(row, resource)))[0];
 
 export async function loadRow(tx, resource, id) {
   const row = await findRow(tx, resource, id);
@@ -50,7 +55,8 @@ export async function insertRows(tx, resource, rows) {
   const stored = rows.map((row) =>
     toStored(tx, { businessId: tx.business.id, createdAt: tx.now, ...withSearch(resource, row) }),
   );
-  for (const chunk of inChunks(stored)) await tx.db.insertInto(resource).values(chunk).execute();
+  if (stored.length === 1) await insertPrepared(tx.db, resource, stored[0]);
+  else for (const chunk of inChunks(stored)) await tx.db.insertInto(resource).values(chunk).execute();
 }
 
 export const insertRow = (tx, resource, row) => insertRows(tx, resource, [row]);
@@ -70,12 +76,14 @@ export async function updateRow(tx, resource, row, changes) {
   const next = withSearch(resource, { ...given, ...derivedFields(resource, given, tx.business) });
   const changed = changedFields(row, next);
   if (changed.length) {
-    await tx.db
-      .updateTable(resource)
-      .set(toStored(tx, Object.fromEntries(changed.map((field) => [field, next[field]]))))
-      .where('businessId', '=', tx.business.id)
-      .where('id', '=', row.id)
-      .execute();
+    const stored = toStored(tx, Object.fromEntries(changed.map((field) => [field, next[field]])));
+    const values = Object.assign(stored, { businessId: tx.business.id, id: row.id });
+    await runPrepared(tx.db, `update ${resource}`, values, ({ businessId, id, ...fields }) =>
+      tx.db
+        .updateTable(resource)
+        .set(fields)
+        .where((eb) => eb.and({ businessId, id })),
+    );
   }
   return next;
 }
@@ -97,8 +105,15 @@ export async function deleteRow(tx, resource, id) {
   return id;
 }
 
-const rowExists = async (tx, resource, id) =>
-  Boolean(await rowsOf(tx, resource).select('id').where('id', '=', id).executeTakeFirst());
+async function rowExists({ db, business }, resource, id) {
+  const rows = await runPrepared(db, `exists ${resource}`, { businessId: business.id, id }, (slots) =>
+    db
+      .selectFrom(resource)
+      .select('id')
+      .where((eb) => eb.and(slots)),
+  );
+  return rows.length > 0;
+}
 
 /** A write that adds the record `id`, unless an earlier try already has. Resolves to the id. */
 export const createOnce = (ctx, resource, id, create) =>

@@ -7,6 +7,7 @@ import { readSettings } from '../core/settings.js';
 import { injecting } from './client.js';
 import { peopleOn } from './people.js';
 import { createDatabase, findPostgres, startPostgres } from './postgres.js';
+import { scratchFolder } from './server-process.js';
 
 /** A clock that stands still until a test moves it. It starts at 10 am IST on 6 January 2027. */
 export function testClock(start = '2027-01-06T10:00:00+05:30') {
@@ -75,9 +76,10 @@ export function onEachEngine(title, suite, options = {}) {
       let postgres;
       before(async () => {
         postgres = engine === 'PostgreSQL' ? await emptyPostgres() : undefined;
+        const data = postgres ? { databaseUrl: postgres.url } : { dataDir: scratchFolder() };
         Object.assign(
           backend,
-          await startBackend({ ...options, settings: { ...options.settings, databaseUrl: postgres?.url } }),
+          await startBackend({ ...options, settings: { ...options.settings, ...data } }),
         );
       });
       after(async () => {

@@ -2,23 +2,19 @@ import { formatMoneyBrief, groupDigits } from '#domain/money.js';
 import { percentOf } from '#domain/reports/cells.js';
 import { OPEN_STATUSES } from '#domain/statuses.js';
 import { LIVE_JOB_STATUSES } from './lists.js';
-import { adding, counting, deriving, figureOf } from './tally.js';
+import { adding, counting, deriving, figureOf, rateOf } from './tally.js';
 
 /** The measures that the dashboard and several reports share, so that each is defined once. */
 
 const WON = { status: 'won' };
 const BY_CLOSING = { settled: 'closedAt' };
+const WINS = counting('Won', WON, BY_CLOSING);
 
 export const CONVERSION = {
   received: counting('Enquiries'),
   junk: counting('Junk', { junk: true }),
-  won: counting('Won', WON, BY_CLOSING),
-  conversionPct: deriving(
-    'Conversion',
-    'percent',
-    ({ won, received, junk }) => percentOf(won, received - junk),
-    WON,
-  ),
+  won: WINS,
+  conversionPct: rateOf('Conversion', WINS, ({ won, received, junk }) => percentOf(won, received - junk)),
 };
 
 export const STILL_OPEN = counting('Still open', { status: OPEN_STATUSES });
@@ -26,10 +22,11 @@ export const STILL_OPEN = counting('Still open', { status: OPEN_STATUSES });
 /** A won enquiry's quoted total is that of the quotation that was accepted. */
 export const WON_VALUE = adding('Booked value', 'quotedTotal', WON, BY_CLOSING);
 
-export const conversionFigure = (enquiries) =>
-  figureOf(enquiries, 'conversionPct', {
-    note: `${groupDigits(enquiries.values.won)} won of ${groupDigits(enquiries.values.received - enquiries.values.junk)}`,
-  });
+export function conversionFigure(enquiries) {
+  const { won, received, junk } = enquiries.values;
+  const note = `${groupDigits(won)} won of ${groupDigits(received - junk)}`;
+  return figureOf(enquiries, 'conversionPct', received > junk && { note });
+}
 
 export const REVENUE = {
   total: adding('Revenue', 'total'),

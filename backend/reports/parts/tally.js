@@ -10,13 +10,19 @@ import { DAY_COLUMNS, narrowed, rowsOfList } from './lists.js';
  * A measure is one number about a list: `{label, kind, filters}`, where the list filters choose the
  * records that it is about. It counts them, unless it has one of:
  * - `sum`, a column to add up;
- * - `median`, an SQL expression whose nulls are left out;
+ * - `median`, an SQL expression whose nulls and negatives are left out;
  * - `derive`, a function of the measures before it.
  * `settled` names the instant at which a record came to count, so that a comparison can stop the clock.
  */
 export const counting = (label, filters, more) => ({ label, kind: 'count', filters, ...more });
 export const adding = (label, sum, filters, more) => ({ label, kind: 'money', sum, filters, ...more });
-export const deriving = (label, kind, derive, filters) => ({ label, kind, derive, filters });
+export const deriving = (label, kind, derive) => ({ label, kind, derive });
+/** A percentage, which opens the records of the measure above its line. */
+export const rateOf = (label, { label: listed, filters }, derive) => ({
+  ...deriving(label, 'percent', derive),
+  listed,
+  filters,
+});
 export const medianSpan = (label, median) => ({ label, kind: 'span', median, lowerIsBetter: true });
 
 export const only = (measures, keys) => Object.fromEntries(keys.map((key) => [key, measures[key]]));
@@ -27,7 +33,8 @@ function aggregateOf({ sum, median }) {
   return sum ? sql`sum(${sql.ref(`r.${sum}`)})` : sql`count(*)`;
 }
 
-function medianOf(numbers) {
+function medianOf(values) {
+  const numbers = values.filter((value) => value >= 0);
   if (!numbers.length) return null;
   const ranked = (place) => {
     quickselect(numbers, place);
@@ -93,9 +100,9 @@ export async function tallyAndCompare(ctx, scope, list, measures, { by, compared
 }
 
 /** The list behind one measure. `of` says which part of the whole it is. */
-export function listBehind(list, { label, filters, sum, median }, of) {
+export function listBehind(list, { label, listed = label, filters, sum, median }, of) {
   if (median) return null;
-  const behind = narrowed(list, filters, of ? `${label} · ${of}` : label);
+  const behind = narrowed(list, filters, of ? `${listed} · ${of}` : listed);
   return sum ? { ...behind, sum } : behind;
 }
 

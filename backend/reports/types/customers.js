@@ -1,8 +1,7 @@
 import { sql } from 'kysely';
 import { countOf, percentOf } from '#domain/reports/cells.js';
 import { sideBySide } from '../../core/snapshot.js';
-import { owedOn } from '../parts/dues.js';
-import { joined, unjoined } from '../parts/joined.js';
+import { openAccounts } from '../parts/accounts.js';
 import * as lists from '../parts/lists.js';
 import { COLLECTED, REVENUE } from '../parts/measures.js';
 import { RANKED_BARS, rankingOf } from '../parts/slices.js';
@@ -46,43 +45,28 @@ const repeatCustomers = (ctx, { lastDay }) =>
     .having(sql`count(*) filter (where "createdDay" <= ${lastDay}) > 1`)
     .execute();
 
-/** Most customers have one invoice, so adding up here is quicker than having the database group them. */
-async function accountsIn(ctx, scope, invoices, receipts) {
-  const accounts = new Map();
-  function open(id) {
-    const account = { id, repeat: 'No', count: 0, revenue: 0, collected: 0, balance: 0 };
-    accounts.set(id, account);
-    return account;
-  }
-  async function post(query, amount, add) {
-    const entry = sql`'"' || "customerId" || '",' || ${sql.ref(amount)}`;
-    const { text } = await query.select(joined(entry).as('text')).executeTakeFirst();
-    const entries = unjoined([text]);
-    for (let place = 0; place < entries.length; place += 2)
-      add(accounts.get(entries[place]) ?? open(entries[place]), entries[place + 1]);
-  }
-  const [repeaters] = await sideBySide(
-    ctx,
-    async (side) => {
-      await post(lists.rowsOfList(side, invoices), 'total', (account, total) => {
-        account.count += 1;
-        account.revenue += total;
-      });
-      return repeatCustomers(side, scope);
-    },
-    async (side) => {
-      await post(owedOn(side, scope.lastDay, {}), 'balance', (account, owed) => (account.balance += owed));
-      await post(lists.rowsOfList(side, receipts), 'amount', (account, paid) => (account.collected += paid));
-    },
-  );
-  for (const { customerId } of repeaters)
-    if (accounts.has(customerId)) accounts.get(customerId).repeat = 'Yes';
-  return [...accounts.values()];
-}
-
 export async function compute(ctx, scope) {
   const [invoices, receipts] = [lists.billedInvoices(scope), lists.collectedReceipts(scope)];
-  const rows = await accountsIn(ctx, scope, invoices, receipts);
+  const accounts = openAccounts(scope);
+  const compared = async (side, list, measures) => ({
+    list,
+    measures,
+    earlier: await earlierOf(side, scope, list, measures),
+  });
+  const [[, , revenue, collected], [, repeaters]] = await sideBySide(
+    ctx,
+    (side) =>
+      Promise.all([
+        accounts.postInvoices(side),
+        accounts.postDues(side),
+        compared(side, invoices, { revenue: REVENUE.total }),
+        compared(side, receipts, { collected: COLLECTED.total }),
+      ]),
+    (side) => Promise.all([accounts.postStrayReceipts(side), repeatCustomers(side, scope)]),
+  );
+  const repeating = new Set(repeaters.map(({ customerId }) => customerId));
+  const rows = accounts.rows();
+  for (const row of rows) row.repeat = repeating.has(row.id) ? 'Yes' : 'No';
 
   const fill = fillingFrom('customers', [ownName, 'r.phone']);
   const totals = totalsOf(rows);
@@ -97,11 +81,11 @@ export async function compute(ctx, scope) {
     opens: ({ id }) => lists.report('statement', { ...scope.range, customerId: id }),
   });
   const largest = (await table.pick(ctx, { sort: table.sort, limit: RANKED_BARS })).filter(
-    ({ revenue }) => revenue > 0,
+    (row) => row.revenue > 0,
   );
-  const bars = (largest.length ? await fill(ctx, largest) : []).map(({ id, customer, revenue }) => ({
+  const bars = (largest.length ? await fill(ctx, largest) : []).map(({ id, customer, revenue: value }) => ({
     label: customer,
-    value: revenue,
+    value,
     opens: listBehind(lists.narrowed(invoices, { customerId: id }), REVENUE.total, customer),
   }));
 
@@ -109,19 +93,14 @@ export async function compute(ctx, scope) {
     const those = rows.filter((row) => row.repeat === flag);
     return { id: name, name, customers: those.length, ...totalsOf(those), opens: null };
   });
-  async function totalFigure(key, list, measure, more) {
-    const measures = { [key]: measure };
-    return figureOf(
-      { list, measures, values: totals, earlier: await earlierOf(ctx, scope, list, measures) },
-      key,
-      more,
-    );
-  }
-  const billed = countOf(rows.filter(({ count }) => count).length, 'customer');
+  const billed = rows.filter(({ count }) => count);
+  const billedAgain = billed.filter((row) => row.repeat === 'Yes');
   return {
     figures: [
-      await totalFigure('revenue', invoices, REVENUE.total, { note: `From ${billed}` }),
-      await totalFigure('collected', receipts, COLLECTED.total),
+      figureOf({ ...revenue, values: totals }, 'revenue', {
+        note: `From ${countOf(billed.length, 'customer')}`,
+      }),
+      figureOf({ ...collected, values: totals }, 'collected'),
       {
         key: 'balance',
         label: 'Balance',
@@ -134,7 +113,7 @@ export async function compute(ctx, scope) {
         label: 'Repeat business',
         kind: 'percent',
         value: percentOf(repeat.revenue, totals.revenue),
-        note: `Of revenue, from ${countOf(repeat.customers, 'customer')}`,
+        note: `Of revenue, from ${countOf(billedAgain.length, 'customer')}`,
         opens: null,
       },
     ],

@@ -1,20 +1,17 @@
 import { sql } from 'kysely';
 import { percentOf } from '#domain/reports/cells.js';
+import { sideBySide } from '../../core/snapshot.js';
 import { receivedEnquiries } from '../parts/lists.js';
 import { CONVERSION, conversionFigure, STILL_OPEN } from '../parts/measures.js';
 import { byPeriod, periodTable, rankingOf } from '../parts/slices.js';
 import { column, rowsTable } from '../parts/tables.js';
-import { counting, deriving, figureOf, medianSpan, only, tallyAndCompare } from '../parts/tally.js';
+import { counting, deriving, figureOf, medianSpan, only, tally, tallyAndCompare } from '../parts/tally.js';
 
 export const counted =
   'Of the enquiries received in the range, how many ever reached each stage; a skipped survey is not counted as one. Conversion is won ÷ received, leaving out junk and duplicates. Time in a stage is the median over those that left it.';
 
 /** Work done offline can be noted out of order; a stage that ended before it began has no length. */
-const stay = (since, until) =>
-  medianSpan(
-    'Time in stage',
-    sql`case when ${until} >= ${sql.ref(since)} then ${until} - ${sql.ref(since)} end`,
-  );
+const stay = (since, until) => medianSpan('Time in stage', sql`${until} - ${sql.ref(since)}`);
 const PAST_SURVEY = sql`coalesce("quotedAt", "closedAt")`;
 const PAST_NEW = sql`case when "surveyedAt" > ${PAST_SURVEY} then ${PAST_SURVEY} else coalesce("surveyedAt", "quotedAt", "closedAt") end`;
 
@@ -34,9 +31,12 @@ const MEASURES = {
     'count',
     ({ lost, surveyedLost, quotedLost }) => lost - surveyedLost - quotedLost,
   ),
-  receivedStay: stay('createdAt', PAST_NEW),
-  surveyedStay: stay('surveyedAt', PAST_SURVEY),
-  quotedStay: stay('quotedAt', sql.ref('closedAt')),
+};
+
+const STAYS = {
+  received: stay('createdAt', PAST_NEW),
+  surveyed: stay('surveyedAt', PAST_SURVEY),
+  quoted: stay('quotedAt', sql.ref('closedAt')),
 };
 
 const STAGES = { received: 'Received', surveyed: 'Surveyed', quoted: 'Quoted', won: 'Won' };
@@ -51,10 +51,16 @@ const columns = [
 ];
 
 export async function compute(ctx, scope) {
-  const enquiries = await tallyAndCompare(ctx, scope, receivedEnquiries(scope), MEASURES, {
-    by: ['day'],
-    compared: [...Object.keys(CONVERSION), 'lost'],
-  });
+  const received = receivedEnquiries(scope);
+  const [stays, enquiries] = await sideBySide(
+    ctx,
+    (side) => tally(side, received, STAYS),
+    (side) =>
+      tallyAndCompare(side, scope, received, MEASURES, {
+        by: ['day'],
+        compared: [...Object.keys(CONVERSION), 'lost'],
+      }),
+  );
   const { values } = enquiries;
   const stages = Object.entries(STAGES).map(([key, label]) => figureOf(enquiries, key, { label }));
   const rows = stages.map(({ key, label, value, opens }) => ({
@@ -64,7 +70,7 @@ export async function compute(ctx, scope) {
     reachedPct: percentOf(value, values.received),
     lost: values[`${key}Lost`] ?? null,
     open: values[`${key}Open`] ?? null,
-    stay: values[`${key}Stay`] ?? null,
+    stay: stays.values[key] ?? null,
     opens,
   }));
   const show = [...Object.keys(STAGES), 'lost', 'open', 'conversionPct'];

@@ -3,6 +3,7 @@ import { sum } from '#domain/money.js';
 import { documentNumber } from '#domain/numbering.js';
 import { stateFor } from '#domain/states.js';
 import { BILLED_STATUSES } from '#domain/statuses.js';
+import { sideBySide } from '../../core/snapshot.js';
 import { billedInvoices, narrowed, rowsOfList } from '../parts/lists.js';
 import { byValue, groupedBy, rankingChart, sliceOf, sliceTable } from '../parts/slices.js';
 import { column, recordTable, rowsTable } from '../parts/tables.js';
@@ -29,9 +30,7 @@ const columns = [
   column('number', 'Invoice', 'text', { brief: true }),
   column('date', 'Date', 'day'),
   column('customer', 'Customer', 'text', {
-    from: sql.ref('r.frozen'),
-    show: (frozen) => JSON.parse(frozen).customer.name,
-    sortable: false,
+    from: sql`json(r."frozen") -> 'customer' ->> 'name'`,
     brief: true,
   }),
   column('customerGstin', 'GSTIN', 'text'),
@@ -108,10 +107,16 @@ async function numbersUsed(ctx, billed) {
 }
 
 export async function compute(ctx, scope) {
-  const invoices = await tallyAndCompare(ctx, scope, billedInvoices(scope), MEASURES, {
-    by: ['day', 'taxPct', 'reverseCharge', { key: 'kind', expression: KIND }],
-    compared: ['taxable', ...TAXES],
-  });
+  const billed = billedInvoices(scope);
+  const [invoices, numbers] = await sideBySide(
+    ctx,
+    (side) =>
+      tallyAndCompare(side, scope, billed, MEASURES, {
+        by: ['day', 'taxPct', 'reverseCharge', { key: 'kind', expression: KIND }],
+        compared: ['taxable', ...TAXES],
+      }),
+    (side) => numbersUsed(side, billed),
+  );
   const rates = byRate(invoices);
   const summary = { show: Object.keys(MEASURES), brief: ['count', 'taxable', 'total'] };
   return {
@@ -126,7 +131,7 @@ export async function compute(ctx, scope) {
         ...summary,
       }),
       sliceTable(invoices, rates, { key: 'rates', title: 'By rate', heading: 'Rate', ...summary }),
-      await numbersUsed(ctx, invoices.list),
+      numbers,
     ],
   };
 }

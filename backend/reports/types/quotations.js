@@ -5,26 +5,21 @@ import { QUOTATION_STATUSES, quotationStatus } from '#domain/statuses.js';
 import { list } from '../parts/lists.js';
 import { byPeriod, byValue, periodTable, sliceTable, trendChart } from '../parts/slices.js';
 import { column, customerColumn, labelColumn, recordTable } from '../parts/tables.js';
-import { adding, counting, deriving, figureOf, tallyAndCompare } from '../parts/tally.js';
+import { adding, counting, deriving, figureOf, rateOf, tallyAndCompare } from '../parts/tally.js';
 
 export const counted =
   'Quotations by the day they were sent, as they stand now. Drafts, and quotations replaced by a newer one, are left out.';
 
 const OUTCOMES = ['sent', 'accepted', 'rejected', 'expired'];
 const LABELS = { ...QUOTATION_STATUSES, sent: { label: 'Awaiting reply' } };
-const ACCEPTED = { status: 'accepted' };
+const ACCEPTED = counting('Accepted', { status: 'accepted' }, { settled: 'decidedAt' });
 
 const averageOf = (key) => (values) => (values.count ? scale(values[key], 1, values.count) : null);
 
 const MEASURES = {
   count: counting('Sent'),
-  accepted: counting('Accepted', ACCEPTED, { settled: 'decidedAt' }),
-  acceptedPct: deriving(
-    'Acceptance',
-    'percent',
-    ({ accepted, count }) => percentOf(accepted, count),
-    ACCEPTED,
-  ),
+  accepted: ACCEPTED,
+  acceptedPct: rateOf('Acceptance', ACCEPTED, ({ accepted, count }) => percentOf(accepted, count)),
   total: adding('Value', 'total'),
   average: deriving('Average value', 'money', averageOf('total')),
   subtotal: adding('Before discount', 'subtotal'),

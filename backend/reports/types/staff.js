@@ -6,7 +6,7 @@ import { list, receivedEnquiries } from '../parts/lists.js';
 import { CONVERSION, conversionFigure, WON_VALUE } from '../parts/measures.js';
 import { byValue, membersOf, nameIn, ranked, rankingChart, sliceTable } from '../parts/slices.js';
 import { descending } from '../parts/tables.js';
-import { counting, deriving, figureOf, medianSpan, tallyAndCompare } from '../parts/tally.js';
+import { counting, deriving, figureOf, medianSpan, rateOf, tallyAndCompare } from '../parts/tally.js';
 
 export const counted =
   'Enquiries received in the range count for whoever held them when they closed, or holds them now. First response is the median time to the first call, message, survey or quotation; enquiries saved as already spoken to needed none and are left out. On time is surveys and follow-ups done by the end of their day ÷ those due.';
@@ -17,12 +17,12 @@ const ENQUIRY_MEASURES = {
   firstResponse: medianSpan('First response', sql`nullif("contactedAt" - "createdAt", 0)`),
 };
 
-const ON_TIME = { timing: 'on_time' };
+const ON_TIME = counting('Done on time', { timing: 'on_time' });
 const SCHEDULE_MEASURES = {
-  onTime: counting('Done on time', ON_TIME),
+  onTime: ON_TIME,
   missed: counting('Late or missed', { timing: 'missed' }),
   due: deriving('Follow-ups due', 'count', ({ onTime, missed }) => onTime + missed),
-  onTimePct: deriving('On time', 'percent', ({ onTime, due }) => percentOf(onTime, due), ON_TIME),
+  onTimePct: rateOf('On time', ON_TIME, ({ onTime, due }) => percentOf(onTime, due)),
 };
 
 export async function compute(ctx, scope) {
