@@ -30,6 +30,9 @@ export const todoAttention = (reasons, filters) =>
     }),
   );
 
-/** "8 new · 2 surveyed · 26 quoted", from `{key, count}` stages. */
+/** "8 new · 26 quoted", from those `{key, count}` stages that hold any. */
 export const stagesNote = (stages) =>
-  stages.map(({ key, count }) => `${groupDigits(count)} ${key}`).join(' · ');
+  stages
+    .filter(({ count }) => count)
+    .map(({ key, count }) => `${groupDigits(count)} ${key}`)
+    .join(' · ');

@@ -1,3 +1,4 @@
+import { groupDigits } from '@bilty/domain/money.js';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import styles from '../styles/ChipsStyles';
@@ -56,7 +57,7 @@ export function Chips({ options, value, onChange, label, scroll, limit, clearabl
             role="radio"
             aria-checked={option.value === value}
             selected={option.value === value}
-            title={option.count === undefined ? option.label : `${option.label} ${option.count}`}
+            title={option.count === undefined ? option.label : `${option.label} ${groupDigits(option.count)}`}
             onPress={() => onChange(clearable && option.value === value ? null : option.value)}
           />
         ))}

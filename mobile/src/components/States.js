@@ -24,7 +24,12 @@ export function Empty({ icon = 'file-tray-outline', tone, message, action }) {
   );
 }
 
+/** Refusals that asking again would not change. */
+const REFUSAL_ICONS = { 403: 'lock-closed-outline', 404: 'search-outline' };
+
 export function Failed({ error, onRetry }) {
+  const icon = REFUSAL_ICONS[error?.status];
+  if (icon && !error.temporary) return <Empty icon={icon} tone="amber" message={error.message} />;
   return (
     <Empty
       icon="cloud-offline-outline"

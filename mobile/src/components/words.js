@@ -1,7 +1,6 @@
 import { formatPhone } from '@bilty/domain/phone.js';
 
-/** "1 change", "2 changes". */
-export const counted = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+export { countOf as counted } from '@bilty/domain/reports/cells.js';
 
 /** The parts that are known, with a dot between them. */
 export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

@@ -33,7 +33,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, card: 14, lg: 16, xl: 24, xxl: 32
 
 export const radii = { tile: 12, field: 12, card: 14, header: 24, pill: 999 };
 
-export const sizes = { touch: 44, field: 52, cramped: 290, readable: 720, wide: 1200, dialog: 400 };
+export const sizes = { touch: 44, field: 52, cramped: 290, readable: 720, wide: 1440, dialog: 400 };
 
 /** How far text in a bar or on a button follows the system's size. Any larger, and bars would fill the screen. */
 export const BAR_TEXT = { maxFontSizeMultiplier: 1.3 };

@@ -27,6 +27,8 @@ export default StyleSheet.create({
   apart: { paddingLeft: spacing.md },
   pinned: { zIndex: 1, backgroundColor: colors.surface },
   heading: { minHeight: sizes.touch, justifyContent: 'center' },
+  // With its cell's own padding, this keeps two headings from reading as one.
+  numberHeading: { paddingLeft: 6 },
   value: { fontSize: 14, lineHeight: 19, fontVariant: ['tabular-nums'] },
   right: { textAlign: 'right' },
   link: { fontWeight: '700', color: colors.link },

@@ -1,7 +1,6 @@
 import { formatMoneyBrief } from '@bilty/domain/money.js';
-import { countOf } from '@bilty/domain/reports/cells.js';
 import { RESOURCES } from '@bilty/domain/resources.js';
-import { dotted, Empty, List, Notice, RecordRow, Screen } from '../../components';
+import { counted, dotted, Empty, List, Notice, RecordRow, Screen } from '../../components';
 import { useSync } from '../../context/SyncContext';
 import { useList } from '../../services/reads';
 
@@ -34,7 +33,7 @@ function Listed({ resource, title = 'Records', sum = RESOURCES[resource].sums?.[
   // Only an owner's list comes with sums.
   const amount = list.sums?.[sum];
   const summary = dotted(
-    countOf(list.total, RESOURCES[resource].noun, PLURALS[resource]),
+    counted(list.total, RESOURCES[resource].noun, PLURALS[resource]),
     amount > 0 && `${formatMoneyBrief(amount)} ${SUM_LABELS[sum] ?? 'in all'}`,
   );
   return (

@@ -1,8 +1,8 @@
 import { groupDigits } from '@bilty/domain/money.js';
-import { countOf, formatCell } from '@bilty/domain/reports/cells.js';
+import { formatCell } from '@bilty/domain/reports/cells.js';
 import { useContext, useEffect, useRef, useState } from 'react';
 import { Animated, Platform, useWindowDimensions, View } from 'react-native';
-import { Button, dotted, Inline, Text, Touch } from '../../components';
+import { Button, counted, dotted, Inline, Text, Touch } from '../../components';
 import { RevealContext } from '../../components/Form';
 import { useRoom } from '../../components/useRoom';
 import { sizes } from '../../constants/theme';
@@ -47,7 +47,10 @@ function Heading({ column: { key, label, sortable, right }, sort, onSort }) {
   const Frame = sorts ? Touch : View;
   const name = direction ? `Sort by ${label}, now ${direction.name}` : `Sort by ${label}`;
   return (
-    <Frame style={styles.heading} {...(sorts && { label: name, onPress: () => onSort(key) })}>
+    <Frame
+      style={[styles.heading, right && styles.numberHeading]}
+      {...(sorts && { label: name, onPress: () => onSort(key) })}
+    >
       <Text variant="small" style={[right && styles.right, direction && styles.bold]}>
         {direction ? `${label}\u00a0${direction.arrow}` : label}
       </Text>
@@ -127,7 +130,7 @@ function Grid({ table, room, aside, onOpen, onSort }) {
         <Inline spread>
           <Text variant="caption" style={styles.shrinking}>
             {dotted(
-              countOf(rowCount, 'row'),
+              counted(rowCount, 'row'),
               unseenSort && `${unseenSort.label}\u00a0${DIRECTIONS[sort.direction].arrow}`,
             )}
           </Text>
