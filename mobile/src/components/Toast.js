@@ -33,6 +33,9 @@ function Message({ text1, isVisible, props: { icon, tone, action } }) {
 
 const CONFIG = { message: (params) => <Message {...params} /> };
 
+// Except on iOS the library animates in JavaScript, and its own spring keeps that thread busy for a second.
+const ANIMATION = { enter: { type: 'timing', duration: 120 }, exit: { type: 'timing', duration: 0 } };
+
 const shower = (icon, tone, ms) => (message, action) => {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
@@ -51,5 +54,5 @@ export const toast = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={CONFIG} animationConfig={ANIMATION} topOffset={insets.top + spacing.sm} />;
 }
