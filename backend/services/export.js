@@ -27,7 +27,7 @@ A cell that holds a list, such as a document's lines, is JSON.
 The media folder holds logos, photos and signatures, each named by its key.
 `;
 
-const inRupees = (name, value) => (AMOUNTS.has(name) && typeof value === 'number' ? value / 100 : value);
+const inRupees = (name, value) => (typeof value === 'number' && AMOUNTS.has(name) ? value / 100 : value);
 
 const cell = (name, value) =>
   value && typeof value === 'object' ? JSON.stringify(value, inRupees) : inRupees(name, value);
@@ -65,10 +65,8 @@ export async function exportBusiness(ctx) {
   add('README.txt', [ABOUT]);
   add('business.csv', csvOf(inReadingOrder(Object.keys(business)), [[business]]));
   for (const { name, columns, key } of tables) {
-    add(
-      `${name}.csv`,
-      csvOf(inReadingOrder(columns), inBatches(rowsOf(ctx, name).select(columns), key.slice(1))),
-    );
+    const shown = inReadingOrder(columns);
+    add(`${name}.csv`, csvOf(shown, inBatches(rowsOf(ctx, name).select(shown), key.slice(1))));
   }
   for (const { key, type } of pictures) add(`media/${key}.${EXTENSIONS[type]}`, pictureOf(ctx, key), 0);
   zip.end();
