@@ -7,6 +7,17 @@ import { apiClient } from '../backend/testing/client.js';
 
 const forever = new Promise(() => {});
 
+/** A sign-in that began before a kill may still be under way, and a person holds one code at a time. */
+const inTurn = createLocks();
+
+async function tokensFor(backend, identity) {
+  const api = apiClient(backend.transport);
+  // A new code is given only once the last is half a minute old.
+  backend.clock.advance(7 * 60_000);
+  await api.post('/auth/otp/request', { identity });
+  return api.post('/auth/otp/verify', { identity, code: backend.codes.get(identity) });
+}
+
 /** AsyncStorage over a Map. Writes go one key at a time, as in a browser, so a kill can fall between two. */
 function storageOn(phone, step) {
   async function setItem(key, text) {
@@ -106,11 +117,7 @@ export function createPhone(backend, network, newId = randomUUID) {
     },
 
     async signIn({ identity }) {
-      const api = apiClient(backend.transport);
-      // A new code is given only once the last is half a minute old.
-      backend.clock.advance(7 * 60_000);
-      await api.post('/auth/otp/request', { identity });
-      const pair = await api.post('/auth/otp/verify', { identity, code: backend.codes.get(identity) });
+      const pair = await inTurn(identity, () => tokensFor(backend, identity));
       await phone.session.adoptTokens(pair);
     },
 
